@@ -1,0 +1,31 @@
+"""The real application with stand-ins handed in."""
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+from pydantic import SecretStr
+
+from tailscope.app import create_app
+from tailscope.clock import get_system_time
+from tailscope.services import Services
+from tailscope.settings import ServerSettings
+
+BROWSER_PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1):\d+"
+
+
+class DevelopmentSettings(ServerSettings):
+    secret_key: SecretStr = SecretStr("development-only-secret-key-0123456789")
+
+
+def create_development_app(settings: DevelopmentSettings) -> FastAPI:
+    services = Services(
+        clock=get_system_time,
+    )
+    app = create_app(settings, services)
+    app.add_middleware(
+        CORSMiddleware,
+        allow_origin_regex=BROWSER_PREVIEW_ORIGIN_PATTERN,
+        allow_methods=["*"],
+        allow_headers=["*"],
+        expose_headers=["Retry-After"],
+    )
+    return app

@@ -1,0 +1,19 @@
+"""Sample data. Each loader does nothing if its tables already hold data."""
+
+from collections.abc import Callable
+
+from sqlalchemy.orm import Session
+
+from tailscope.database import create_database_engine
+from tailscope.settings import Settings
+
+# In dependency order.
+SAMPLE_LOADERS: list[Callable[[Session, Settings], None]] = []
+
+
+def load_sample_data(settings: Settings) -> None:
+    engine = create_database_engine(settings.data_directory)
+    for load_samples in SAMPLE_LOADERS:
+        with Session(engine) as session, session.begin():
+            load_samples(session, settings)
+    engine.dispose()

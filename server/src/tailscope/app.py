@@ -1,0 +1,66 @@
+"""Assembles the FastAPI application and runs it."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+import uvicorn
+from fastapi import FastAPI
+from fastapi.exceptions import RequestValidationError
+from fastapi.middleware.gzip import GZipMiddleware
+from sqlalchemy.orm import sessionmaker
+from starlette.exceptions import HTTPException
+
+from tailscope.database import create_database_engine
+from tailscope.datasets.routes import router as datasets_router
+from tailscope.errors import ApiError, ErrorBody, handle_exception
+from tailscope.health import router as health_router
+from tailscope.logs import RequestLogMiddleware
+from tailscope.rate_limits import RateLimiter
+from tailscope.services import Services
+from tailscope.settings import ServerSettings
+
+# Routes that receive images set their own max_body_size.
+MAX_BODY_BYTES = 256 * 1024
+MIN_COMPRESSED_BYTES = 16 * 1024
+
+ROUTERS = [
+    datasets_router,
+    health_router,
+]
+
+
+def create_app(settings: ServerSettings, services: Services) -> FastAPI:
+    engine = create_database_engine(settings.data_directory)
+
+    @asynccontextmanager
+    async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        yield
+        engine.dispose()
+
+    app = FastAPI(
+        title="Tailscope",
+        version=version("tailscope"),
+        lifespan=lifespan,
+        max_body_size=MAX_BODY_BYTES,
+        responses={422: {"model": ErrorBody, "description": "Invalid input"}},
+        # The route's function name becomes the function name in the generated client.
+        generate_unique_id_function=lambda route: route.name,
+    )
+    app.state.settings = settings
+    app.state.services = services
+    app.state.session_factory = sessionmaker(engine, expire_on_commit=False)
+    app.state.rate_limiter = RateLimiter()
+
+    app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=1)
+    app.add_middleware(RequestLogMiddleware)
+    for exception_class in (ApiError, RequestValidationError, HTTPException, Exception):
+        app.add_exception_handler(exception_class, handle_exception)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app
+
+
+def serve_app(app: FastAPI, *, host: str, port: int) -> None:
+    # At the info level uvicorn logs query strings.
+    uvicorn.run(app, host=host, port=port, log_level="warning")

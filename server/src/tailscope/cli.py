@@ -1,0 +1,48 @@
+"""The `tailscope` command."""
+
+from typing import Annotated
+
+import typer
+
+from tailscope.console import load_settings
+from tailscope.logs import configure_logging
+from tailscope.migrations import upgrade_database
+from tailscope.settings import ServerSettings, Settings
+
+cli = typer.Typer(
+    help="Run and maintain the Tailscope server.",
+    no_args_is_help=True,
+    add_completion=False,
+    pretty_exceptions_enable=False,
+)
+
+
+@cli.command("migrate")
+def run_migrations() -> None:
+    """Create the database, or upgrade it to this version."""
+    settings = load_settings(Settings)
+    upgrade_database(settings.data_directory)
+    typer.echo(f"The database in {settings.data_directory} is up to date.")
+
+
+@cli.command("serve")
+def start_server(
+    host: Annotated[str, typer.Option(help="Address to listen on.")] = "127.0.0.1",
+    port: Annotated[int, typer.Option(help="Port to listen on.")] = 8000,
+) -> None:
+    """Serve the API and run the daily imports."""
+    # Imported here so that the other commands do not load the web framework.
+    from tailscope.app import create_app, serve_app
+    from tailscope.scheduler import create_scheduler
+    from tailscope.services import create_production_services
+
+    settings = load_settings(ServerSettings)
+    configure_logging()
+    upgrade_database(settings.data_directory)
+    app = create_app(settings, create_production_services(settings))
+    scheduler = create_scheduler(settings)
+    scheduler.start()
+    try:
+        serve_app(app, host=host, port=port)
+    finally:
+        scheduler.shutdown(wait=False)

@@ -1,0 +1,50 @@
+"""Records and reports the state of each imported dataset."""
+
+from datetime import date, datetime, timedelta
+from uuid import uuid4
+
+from sqlalchemy.orm import Session
+
+from tailscope.datasets.models import Dataset, DatasetName
+from tailscope.datasets.schemas import DatasetState, DatasetStatus
+
+# Both sources change on every working day, so a week without a change means that imports fail.
+MAX_CURRENT_AGE = timedelta(days=7)
+
+
+def get_dataset_status(session: Session, name: DatasetName, *, now: datetime) -> DatasetStatus:
+    dataset = session.get(Dataset, name)
+    if dataset is None:
+        return DatasetStatus(name=name, state="not_loaded", source_date=None, row_count=0)
+    state: DatasetState = "current"
+    if dataset.is_sample:
+        state = "sample"
+    elif now.date() - dataset.source_date > MAX_CURRENT_AGE:
+        state = "outdated"
+    return DatasetStatus(
+        name=name, state=state, source_date=dataset.source_date, row_count=dataset.row_count
+    )
+
+
+def record_import(
+    session: Session,
+    name: DatasetName,
+    *,
+    source_date: date,
+    row_count: int,
+    now: datetime,
+    is_sample: bool = False,
+    sync_cursor: datetime | None = None,
+) -> None:
+    """Call inside the transaction that writes the dataset's rows."""
+    session.merge(
+        Dataset(
+            name=name,
+            import_id=uuid4().hex,
+            is_sample=is_sample,
+            source_date=source_date,
+            imported_at=now,
+            row_count=row_count,
+            sync_cursor=sync_cursor,
+        )
+    )
