@@ -1,0 +1,48 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useLayoutEffect, useState, type ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { setServerUrl } from '@/core/api/client';
+import { createQueryClient } from '@/core/api/queryClient';
+import { watchDeviceState } from '@/core/deviceState';
+import { ServicesContext, type Services } from '@/core/services';
+import { AppNavigation } from '@/navigation/AppNavigation';
+import { ToastProvider, useShowToast } from '@/ui/Toast';
+import { fontAssets } from '@/ui/typography';
+
+void preventAutoHideAsync();
+
+function QueryProvider({ children }: { children: ReactNode }): ReactNode {
+  const showToast = useShowToast();
+  const [queryClient] = useState(() => createQueryClient((message) => showToast({ message })));
+  useEffect(() => watchDeviceState(), []);
+  return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+}
+
+export function App({ services }: { services: Services }): ReactNode {
+  const [areFontsLoaded, fontError] = useFonts(fontAssets);
+  // A layout effect runs before the passive effects in which descendants start their requests.
+  useLayoutEffect(() => setServerUrl(services.serverUrl), [services.serverUrl]);
+  if (!areFontsLoaded && !fontError) return null;
+  return (
+    <ServicesContext value={services}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider>
+          <KeyboardProvider>
+            <ToastProvider>
+              <QueryProvider>
+                <StatusBar style="auto" />
+                <AppNavigation />
+              </QueryProvider>
+            </ToastProvider>
+          </KeyboardProvider>
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,9 @@
+import type { Services } from '@/core/services';
+
+/** Stand-ins for the native modules that do not work in the browser preview. */
+export const browserServices: Partial<Services> = {
+  dialogs: {
+    confirmAction: async ({ title, message }) => window.confirm(`${title}\n\n${message}`),
+  },
+  openSettings: async () => window.alert('On a phone, this opens the system settings.'),
+};

@@ -1,0 +1,10 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const config = getDefaultConfig(__dirname);
+// dev/ is its own Expo project, so the app's source is outside the project root.
+config.watchFolders = [path.dirname(__dirname)];
+config.resolver.blockList = [config.resolver.blockList, /[\\/]\.(venv|mypy_cache)[\\/]/].flat();
+
+module.exports = config;

@@ -1,0 +1,52 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { APP_URL, SERVER_URL } from './addresses';
+
+const onboardingRecord = {
+  schemaVersion: 1,
+  value: { acceptedDisclaimerAt: '2027-01-01T00:00:00Z' },
+};
+
+/** The storage of a device that has completed onboarding. */
+export const onboardedState = {
+  cookies: [],
+  origins: [
+    {
+      origin: APP_URL,
+      localStorage: [{ name: 'onboarding/device', value: JSON.stringify(onboardingRecord) }],
+    },
+  ],
+};
+
+export const freshInstallState = { cookies: [], origins: [] };
+
+/** Starts after onboarding, and fails on any uncaught exception in the page. */
+export const test = baseTest.extend({
+  storageState: onboardedState,
+  page: async ({ page }, runTest) => {
+    const pageErrors = [];
+    page.on('pageerror', (error) => pageErrors.push(error.message));
+    await runTest(page);
+    expect(pageErrors).toEqual([]);
+  },
+});
+
+export { expect };
+
+/** Writes screenshots/<light|dark|small>/<name>.png. */
+export async function captureScreen(page, name) {
+  const variant = test.info().project.name.replace('screenshots-', '');
+  await page.screenshot({ path: `screenshots/${variant}/${name}.png`, animations: 'disabled' });
+}
+
+/** Answers the server requests that match `pathGlob` with status 500. */
+export async function failRequests(page, pathGlob) {
+  await page.route(SERVER_URL + pathGlob, (route) =>
+    route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+}
+
+/** Leaves the server requests that match `pathGlob` unanswered, which holds the loading state. */
+export async function suspendRequests(page, pathGlob) {
+  await page.route(SERVER_URL + pathGlob, () => {});
+}

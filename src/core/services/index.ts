@@ -1,0 +1,19 @@
+import { createContext, use } from 'react';
+
+import type { DialogService } from './dialogs';
+
+/** The dependencies that an entry point hands to App. */
+export type Services = {
+  serverUrl: string;
+  dialogs: DialogService;
+  /** Opens this app's page in the system settings, where permissions are granted. */
+  openSettings: () => Promise<void>;
+};
+
+export const ServicesContext = createContext<Services | null>(null);
+
+export function useServices(): Services {
+  const services = use(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext ancestor');
+  return services;
+}

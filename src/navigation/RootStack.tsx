@@ -1,0 +1,41 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useOnboardingState } from '@/db/onboarding';
+import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
+
+import { defaultHeaderOptions } from './headerOptions';
+import { ScreenLayout } from './ScreenLayout';
+import { Tabs } from './Tabs';
+
+function useNeedsOnboarding(): boolean {
+  return useOnboardingState() === 'required';
+}
+
+function useIsOnboarded(): boolean {
+  return !useNeedsOnboarding();
+}
+
+export const RootStack = createNativeStackNavigator({
+  screenOptions: ({ theme }) => ({ ...defaultHeaderOptions, headerTintColor: theme.colors.text }),
+  screenLayout: ({ children }) => <ScreenLayout>{children}</ScreenLayout>,
+  groups: {
+    FirstLaunch: {
+      if: useNeedsOnboarding,
+      screens: { Onboarding: { screen: OnboardingScreen, options: { headerShown: false } } },
+    },
+    Main: {
+      if: useIsOnboarded,
+      screens: {
+        Tabs: { screen: Tabs, options: { headerShown: false, title: 'Tailscope' } },
+      },
+    },
+  },
+});
+
+type RootStackType = typeof RootStack;
+
+declare module '@react-navigation/core' {
+  // Types useNavigation() in every screen, without an import of this module.
+  // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+  interface RootNavigator extends RootStackType {}
+}

@@ -1,0 +1,38 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+
+import { SearchScreen } from '@/screens/search/SearchScreen';
+import type { IconName } from '@/ui/Icon';
+import { colorsByScheme, type Scheme } from '@/ui/theme';
+import { fonts } from '@/ui/typography';
+
+function getIconOptions(name: IconName): BottomTabNavigationOptions {
+  return {
+    tabBarIcon: ({ color }) => (
+      <MaterialCommunityIcons aria-hidden name={name} size={25} color={color} />
+    ),
+  };
+}
+
+function getColorOptions(scheme: Scheme): BottomTabNavigationOptions {
+  const colors = colorsByScheme[scheme];
+  return {
+    tabBarActiveTintColor: colors.accent,
+    tabBarInactiveTintColor: colors.textSecondary,
+    tabBarStyle: { backgroundColor: colors.surface, borderTopColor: colors.border },
+  };
+}
+
+export const Tabs = createBottomTabNavigator({
+  screenOptions: ({ theme }) => ({
+    headerShown: false,
+    tabBarLabelStyle: { fontFamily: fonts.semibold, fontSize: 10, lineHeight: 12 },
+    ...getColorOptions(theme.dark ? 'dark' : 'light'),
+  }),
+  screens: {
+    Search: { screen: SearchScreen, linking: 'search', options: getIconOptions('magnify') },
+  },
+});

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './IconButton';
+import { useContentPadding } from './Screen';
+import { Row } from './Stack';
+import { Text } from './Text';
+import { createStyles, spacing } from './theme';
+
+type SheetProps = { title: string; onClose: () => void; children: ReactNode };
+
+/** A modal panel at the bottom of the screen. Mount it to open it. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+  const styles = useStyles();
+  const contentPadding = useContentPadding();
+  const paddingTop = useSafeAreaInsets().top + spacing.xl;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop }]}>
+        <Pressable accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={styles.panel}>
+          <Row style={styles.header}>
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
+          </Row>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[contentPadding, styles.content]}
+          >
+            {children}
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: colors.scrim },
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: spacing.xl,
+    borderTopRightRadius: spacing.xl,
+    backgroundColor: colors.background,
+  },
+  header: { paddingTop: spacing.md, paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  title: { flex: 1 },
+  content: { gap: spacing.lg },
+}));

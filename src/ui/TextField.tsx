@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
+
+import { Input, type InputProps } from './Input';
+import { Column } from './Stack';
+import { Text } from './Text';
+
+type TextFieldProps = InputProps & {
+  label: string;
+  hint?: string;
+  error?: string;
+  /** Shown after the value, such as "h" or "ft". */
+  unit?: string;
+  /** Shares a Row's width equally with its siblings. */
+  fill?: boolean;
+};
+
+export function TextField({ label, hint, error, unit, fill, ...props }: TextFieldProps): ReactNode {
+  return (
+    <Column gap="xs" fill={fill}>
+      <Text aria-hidden variant="captionStrong" color="textSecondary">
+        {label}
+      </Text>
+      <Input
+        aria-label={label}
+        isInvalid={Boolean(error)}
+        trailing={unit ? <Text color="textSecondary">{unit}</Text> : null}
+        {...props}
+      />
+      {error ? (
+        <Text role="alert" aria-live="polite" variant="caption" color="danger">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text variant="caption" color="textSecondary">
+          {hint}
+        </Text>
+      ) : null}
+    </Column>
+  );
+}
+
+type FormFieldProps<Values extends FieldValues, Output> = TextFieldProps & {
+  control: Control<Values, unknown, Output>;
+  name: FieldPathByValue<Values, string>;
+};
+
+/** A TextField bound to a react-hook-form field whose value is a string. */
+export function FormField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: FormFieldProps<Values, Output>): ReactNode {
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  return (
+    <TextField
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+      {...props}
+    />
+  );
+}

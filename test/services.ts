@@ -1,0 +1,7 @@
+export function createTestServices() {
+  return {
+    serverUrl: 'https://tailscope.test',
+    dialogs: { confirmAction: jest.fn().mockResolvedValue(true) },
+    openSettings: jest.fn().mockResolvedValue(undefined),
+  };
+}

@@ -1,0 +1,41 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import '@shopify/flash-list/jestSetup';
+import { focusManager, onlineManager, timeoutManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+import { configureGlobal } from 'fast-check';
+import 'react-native-gesture-handler/jestSetup';
+import { setUpTests } from 'react-native-reanimated';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+setUpTests();
+configure({ asyncUtilTimeout: 10_000 });
+configureGlobal({ seed: 1 });
+
+// Unreferenced, so that the query cache's garbage collection timers do not keep Jest running.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+beforeEach(async () => {
+  jest.clearAllMocks();
+  onlineManager.setOnline(true);
+  focusManager.setFocused(true);
+  await AsyncStorage.clear();
+});
