@@ -94,12 +94,7 @@ export const aircraftShapes: Record<Configuration, AircraftShape> = {
       'M1 39 29.2 67.2 27.2 69.2-1 41Z',
       'M0 37a3 3 0 0 1 0 6',
     ],
-    details: [
-      'M0 0a40 40 0 0 1 0 80',
-      'M0 28Q4 28 7 26.5',
-      'M7.8 34H10.4M6 48H10.4',
-      'M1 95H3.2M3.2 90V100',
-    ],
+    details: ['M0 0a40 40 0 0 1 0 80', 'M0 28Q4 28 7 26.5', 'M7.8 34H10.4M6 48H10.4'],
   },
   glider: {
     span: 100,
