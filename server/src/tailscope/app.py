@@ -11,6 +11,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 from sqlalchemy.orm import sessionmaker
 from starlette.exceptions import HTTPException
 
+from tailscope.aircraft.routes import router as aircraft_router
 from tailscope.database import create_database_engine
 from tailscope.datasets.routes import router as datasets_router
 from tailscope.errors import ApiError, ErrorBody, handle_exception
@@ -25,6 +26,7 @@ MAX_BODY_BYTES = 256 * 1024
 MIN_COMPRESSED_BYTES = 16 * 1024
 
 ROUTERS = [
+    aircraft_router,
     datasets_router,
     health_router,
 ]
