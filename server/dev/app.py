@@ -9,6 +9,10 @@ from tailscope.clock import get_system_time
 from tailscope.services import Services
 from tailscope.settings import ServerSettings
 
+from .logins import router as logins_router
+from .mail import ConsoleMailer
+from .receipts import verify_fake_receipt
+
 BROWSER_PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1):\d+"
 
 
@@ -19,8 +23,11 @@ class DevelopmentSettings(ServerSettings):
 def create_development_app(settings: DevelopmentSettings) -> FastAPI:
     services = Services(
         clock=get_system_time,
+        mailer=ConsoleMailer(),
+        receipt_verifier=verify_fake_receipt,
     )
     app = create_app(settings, services)
+    app.include_router(logins_router)
     app.add_middleware(
         CORSMiddleware,
         allow_origin_regex=BROWSER_PREVIEW_ORIGIN_PATTERN,

@@ -1,16 +1,21 @@
 import os
 import shutil
+from datetime import timedelta
 
 import hypothesis
 import pytest
 from fastapi.testclient import TestClient
 from sqlalchemy.orm import Session
 
+from dev.mail import ConsoleMailer
+from dev.receipts import verify_fake_receipt
+from tailscope.accounts.service import start_user_session
 from tailscope.app import create_app
 from tailscope.database import create_database_engine
 from tailscope.migrations import upgrade_database
 from tailscope.services import Services
 from tailscope.settings import ServerSettings
+from tests.accounts.factories import build_receipt, create_user
 from tests.clock import FakeClock
 
 hypothesis.settings.register_profile(
@@ -66,9 +71,16 @@ def clock():
 
 
 @pytest.fixture
-def services(clock):
+def mailer():
+    return ConsoleMailer()
+
+
+@pytest.fixture
+def services(clock, mailer):
     return Services(
         clock=clock,
+        mailer=mailer,
+        receipt_verifier=verify_fake_receipt,
     )
 
 
@@ -81,3 +93,22 @@ def app(settings, services):
 def client(app):
     with TestClient(app) as client:
         yield client
+
+
+@pytest.fixture
+def sign_in(session, settings, clock):
+    """A function that returns the request headers of the user of `email`, created if absent."""
+
+    def create_session_headers(email="pilot@example.com"):
+        result = start_user_session(session, settings, create_user(session, email), now=clock())
+        session.commit()
+        return {"Authorization": f"Bearer {result.token}"}
+
+    return create_session_headers
+
+
+@pytest.fixture
+def paid_headers(client, clock):
+    receipt = build_receipt("pro", clock() + timedelta(days=30))
+    response = client.post("/entitlements", json={"receipt": receipt})
+    return {"X-Entitlement": response.json()["token"]}

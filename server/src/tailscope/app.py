@@ -11,9 +11,11 @@ from fastapi.middleware.gzip import GZipMiddleware
 from sqlalchemy.orm import sessionmaker
 from starlette.exceptions import HTTPException
 
+from tailscope.accounts.routes import router as accounts_router
 from tailscope.aircraft.routes import router as aircraft_router
 from tailscope.database import create_database_engine
 from tailscope.datasets.routes import router as datasets_router
+from tailscope.entitlements.routes import router as entitlements_router
 from tailscope.errors import ApiError, ErrorBody, handle_exception
 from tailscope.health import router as health_router
 from tailscope.logs import RequestLogMiddleware
@@ -26,8 +28,10 @@ MAX_BODY_BYTES = 256 * 1024
 MIN_COMPRESSED_BYTES = 16 * 1024
 
 ROUTERS = [
+    accounts_router,
     aircraft_router,
     datasets_router,
+    entitlements_router,
     health_router,
 ]
 

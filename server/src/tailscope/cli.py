@@ -4,7 +4,7 @@ from typing import Annotated
 
 import typer
 
-from tailscope.console import load_settings
+from tailscope.console import exit_with_error, load_settings
 from tailscope.logs import configure_logging
 from tailscope.migrations import upgrade_database
 from tailscope.settings import ServerSettings, Settings
@@ -33,10 +33,19 @@ def start_server(
     """Serve the API and run the daily imports."""
     # Imported here so that the other commands do not load the web framework.
     from tailscope.app import create_app, serve_app
+    from tailscope.mail import list_smtp_errors
     from tailscope.scheduler import create_scheduler
     from tailscope.services import create_production_services
 
     settings = load_settings(ServerSettings)
+    if smtp_errors := list_smtp_errors(settings):
+        exit_with_error("\n".join(smtp_errors))
+    if settings.smtp_host is None:
+        typer.secho(
+            "TAILSCOPE_SMTP_HOST and TAILSCOPE_SMTP_SENDER are not set, so nobody can sign in.",
+            fg=typer.colors.YELLOW,
+            err=True,
+        )
     configure_logging()
     upgrade_database(settings.data_directory)
     app = create_app(settings, create_production_services(settings))
@@ -46,3 +55,14 @@ def start_server(
         serve_app(app, host=host, port=port)
     finally:
         scheduler.shutdown(wait=False)
+
+
+@cli.command("grant-entitlement")
+def grant_entitlement(
+    email: Annotated[str, typer.Argument(help="The address of an existing account.")],
+    days: Annotated[int, typer.Option(min=0, max=36_500, help="Days from now. 0 ends a grant.")],
+) -> None:
+    """Give an account the paid tier without a purchase."""
+    from tailscope.entitlements.commands import run_grant_command
+
+    run_grant_command(load_settings(Settings), email, day_count=days)

@@ -3,15 +3,21 @@
 from dataclasses import dataclass
 
 from tailscope.clock import Clock, get_system_time
+from tailscope.entitlements.tiers import ReceiptVerifier
+from tailscope.mail import Mailer, SmtpMailer
 from tailscope.settings import ServerSettings
 
 
 @dataclass(frozen=True, kw_only=True)
 class Services:
     clock: Clock
+    mailer: Mailer
+    # Without a verifier, every receipt is refused.
+    receipt_verifier: ReceiptVerifier | None = None
 
 
 def create_production_services(settings: ServerSettings) -> Services:
     return Services(
         clock=get_system_time,
+        mailer=SmtpMailer(settings),
     )

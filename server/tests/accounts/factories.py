@@ -1,0 +1,15 @@
+from tailscope.accounts.service import get_or_create_user
+from tests.clock import FakeClock
+
+
+def create_user(session, email="pilot@example.com", display_name=None):
+    """Commit the user of `email`. `sign_in(email)` signs in as the same user."""
+    user = get_or_create_user(session, email, now=FakeClock().now)
+    if display_name or user.needs_display_name:
+        user.display_name = display_name or email.partition("@")[0].title()
+    session.commit()
+    return user
+
+
+def build_receipt(tier, expires_at):
+    return f"fake:{tier}:{int(expires_at.timestamp())}"
