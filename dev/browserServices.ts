@@ -1,9 +1,12 @@
 import type { Services } from '@/core/services';
 
+import { browserImageFiles } from './browserImageFiles';
+
 /** Stand-ins for the native modules that do not work in the browser preview. */
 export const browserServices: Partial<Services> = {
   dialogs: {
     confirmAction: async ({ title, message }) => window.confirm(`${title}\n\n${message}`),
   },
+  imageFiles: browserImageFiles,
   openSettings: async () => window.alert('On a phone, this opens the system settings.'),
 };

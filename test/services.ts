@@ -1,7 +1,10 @@
+import { createFakeImageFiles } from './imageFiles';
+
 export function createTestServices() {
   return {
     serverUrl: 'https://tailscope.test',
     dialogs: { confirmAction: jest.fn().mockResolvedValue(true) },
+    imageFiles: createFakeImageFiles(),
     openSettings: jest.fn().mockResolvedValue(undefined),
   };
 }

@@ -1,11 +1,13 @@
 import { createContext, use } from 'react';
 
 import type { DialogService } from './dialogs';
+import type { ImageFileService } from './imageFiles';
 
 /** The dependencies that an entry point hands to App. */
 export type Services = {
   serverUrl: string;
   dialogs: DialogService;
+  imageFiles: ImageFileService;
   /** Opens this app's page in the system settings, where permissions are granted. */
   openSettings: () => Promise<void>;
 };
