@@ -1,5 +1,6 @@
 """The `tailscope` command."""
 
+from pathlib import Path
 from typing import Annotated
 
 import typer
@@ -66,3 +67,23 @@ def grant_entitlement(
     from tailscope.entitlements.commands import run_grant_command
 
     run_grant_command(load_settings(Settings), email, day_count=days)
+
+
+@cli.command("import-directives")
+def run_directives_import(
+    directory: Annotated[
+        Path | None,
+        typer.Option(exists=True, file_okay=False, help="Read saved reply pages, not the API."),
+    ] = None,
+) -> None:
+    """Import airworthiness directives from the FAA's DRS API."""
+    from tailscope.clock import get_system_time
+    from tailscope.datasets.importing import open_import
+    from tailscope.directives.importer import import_directives
+
+    settings = load_settings(Settings)
+    with open_import(settings) as (session, progress):
+        result = import_directives(
+            session, settings, progress, directory=directory, now=get_system_time()
+        )
+    typer.echo(f"Imported {result.read_count:,} directives. {result.row_count:,} are in service.")

@@ -1,0 +1,1 @@
+"""The FAA's Dynamic Regulatory System (DRS): its API, reply pages and document format."""

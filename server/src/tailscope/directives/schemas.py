@@ -1,0 +1,74 @@
+from datetime import date
+from typing import Annotated, Literal
+
+from pydantic import Field
+
+from tailscope.datasets.schemas import DatasetStatus
+from tailscope.directives.models import DirectiveKind, DirectiveStatus
+from tailscope.schemas import ApiModel
+
+MAX_ID_LENGTH = 100
+MAX_LOOKUP_ID_COUNT = 2000
+
+SerialMatch = Literal["all_serials", "in_range", "out_of_range", "unknown"]
+
+
+class DirectiveSummary(ApiModel):
+    """What a list row shows and a report keeps as its snapshot."""
+
+    id: str
+    number: str
+    subject: str
+    kind: DirectiveKind
+    status: DirectiveStatus
+    effective_date: date | None
+    amendment: str | None
+    superseded_by: str | None
+    """The successor's number. A current directive has one until the successor takes effect."""
+    is_recurring: bool
+    """True if the text requires repeated action. False does not mean one-time."""
+    is_emergency: bool
+    is_rescission_notice: bool
+    """The document rescinds another directive and requires nothing. Its status is `rescinded`."""
+    document_url: str | None
+    content_hash: str
+    """Changes with the directive's content, status or successor, and not with a new import."""
+
+
+class SupersedureEntry(ApiModel):
+    number: str
+    directive: DirectiveSummary | None
+    """Null if the FAA's data names the number but has no document for it."""
+
+
+class DirectiveDetail(DirectiveSummary):
+    title: str | None
+    issue_date: date | None
+    docket: str | None
+    makes: list[str]
+    models: list[str]
+    summary: str | None
+    applicability: str | None
+    full_text: str | None
+    supersedure_chain: list[SupersedureEntry]
+    """Predecessors, this directive and successors, oldest first. Empty if it stands alone."""
+    dataset: DatasetStatus
+
+
+class DirectiveLookupRequest(ApiModel):
+    ids: Annotated[
+        list[Annotated[str, Field(max_length=MAX_ID_LENGTH)]],
+        Field(max_length=MAX_LOOKUP_ID_COUNT),
+    ]
+
+
+class DirectiveLookupItem(ApiModel):
+    directive: DirectiveSummary
+    successors: list[DirectiveSummary]
+    """The current directives that replace it, directly or through others. Oldest first."""
+
+
+class DirectiveLookup(ApiModel):
+    items: list[DirectiveLookupItem]
+    """In request order. An id that is not in the data has no item."""
+    dataset: DatasetStatus
