@@ -13,6 +13,8 @@ from starlette.exceptions import HTTPException
 
 from tailscope.accounts.routes import router as accounts_router
 from tailscope.aircraft.routes import router as aircraft_router
+from tailscope.catalog.loader import get_catalog
+from tailscope.catalog.routes import router as catalog_router
 from tailscope.database import create_database_engine
 from tailscope.datasets.routes import router as datasets_router
 from tailscope.entitlements.routes import router as entitlements_router
@@ -30,6 +32,7 @@ MIN_COMPRESSED_BYTES = 16 * 1024
 ROUTERS = [
     accounts_router,
     aircraft_router,
+    catalog_router,
     datasets_router,
     entitlements_router,
     health_router,
@@ -37,6 +40,8 @@ ROUTERS = [
 
 
 def create_app(settings: ServerSettings, services: Services) -> FastAPI:
+    # A malformed data file fails the start, and no request waits for the files to be read.
+    get_catalog()
     engine = create_database_engine(settings.data_directory)
 
     @asynccontextmanager

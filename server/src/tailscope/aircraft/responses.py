@@ -11,6 +11,7 @@ from tailscope.aircraft.schemas import (
     RegistryEngine,
 )
 from tailscope.aircraft.service import Aircraft
+from tailscope.catalog.service import get_detail_fields, get_summary_fields
 from tailscope.datasets.schemas import DatasetStatus
 
 
@@ -26,7 +27,7 @@ def get_effective_status(registration: Registration, *, today: date) -> Registra
 
 
 def summarize_model(model: AircraftModel) -> ModelSummary:
-    return ModelSummary.model_validate(model)
+    return ModelSummary.model_validate(model).model_copy(update=get_summary_fields(model.id))
 
 
 def summarize_registration(registration: Registration, *, today: date) -> RegistrationSummary:
@@ -46,8 +47,9 @@ def describe_registration(registration: Registration, *, today: date) -> Registr
 
 def describe_aircraft(aircraft: Aircraft, dataset: DatasetStatus, *, today: date) -> AircraftDetail:
     model, registration, engine = aircraft.model, aircraft.registration, aircraft.engine
+    registry_fields = ModelSummary.model_validate(model).model_dump(exclude={"id", "certification"})
     return AircraftDetail(
-        **summarize_model(model).model_dump(exclude={"id", "certification"}),
+        **registry_fields | get_detail_fields(aircraft),
         id=aircraft.id,
         model_id=model.id,
         certification=aircraft.certification,

@@ -9,11 +9,12 @@ from tailscope.aircraft.models import (
     OwnerType,
     RegistrationStatus,
 )
+from tailscope.catalog.schemas import AircraftFigures, SummaryFigures
 from tailscope.datasets.schemas import DatasetStatus
 from tailscope.schemas import ApiModel
 
 
-class ModelSummary(ApiModel):
+class ModelSummary(SummaryFigures):
     id: str
     make: str
     model: str
@@ -24,8 +25,6 @@ class ModelSummary(ApiModel):
     configuration: Configuration
     certification: Certification
     seat_count: int | None
-    year_from: int | None
-    year_to: int | None
     registration_count: int
     """Aircraft of this model on the US registry."""
 
@@ -56,7 +55,7 @@ class RegistryEngine(ApiModel):
     thrust_lb: int | None
 
 
-class AircraftDetail(ModelSummary):
+class AircraftDetail(ModelSummary, AircraftFigures):
     id: str
     """The tail number of a registration, or else the model id."""
     model_id: str
