@@ -22,6 +22,8 @@ from tailscope.errors import ApiError, ErrorBody, handle_exception
 from tailscope.health import router as health_router
 from tailscope.logs import RequestLogMiddleware
 from tailscope.rate_limits import RateLimiter
+from tailscope.scan.queue import ScanQueue
+from tailscope.scan.routes import router as scan_router
 from tailscope.services import Services
 from tailscope.settings import ServerSettings
 
@@ -36,6 +38,7 @@ ROUTERS = [
     datasets_router,
     entitlements_router,
     health_router,
+    scan_router,
 ]
 
 
@@ -62,6 +65,7 @@ def create_app(settings: ServerSettings, services: Services) -> FastAPI:
     app.state.services = services
     app.state.session_factory = sessionmaker(engine, expire_on_commit=False)
     app.state.rate_limiter = RateLimiter()
+    app.state.scan_queue = ScanQueue()
 
     app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=1)
     app.add_middleware(RequestLogMiddleware)

@@ -1,0 +1,1 @@
+"""Recognition of tail numbers in photographs."""
