@@ -7,10 +7,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { setServerUrl } from '@/core/api/client';
+import { AccountProvider } from '@/core/accounts/AccountProvider';
+import { createAccountStore } from '@/core/accounts/accountStore';
+import { createAuthorization } from '@/core/accounts/synchronization';
+import { setAuthorization, setServerUrl } from '@/core/api/client';
 import { createQueryClient } from '@/core/api/queryClient';
 import { watchDeviceState } from '@/core/deviceState';
-import { ServicesContext, type Services } from '@/core/services';
+import { ServicesContext, useServices, type Services } from '@/core/services';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import { ToastProvider, useShowToast } from '@/ui/Toast';
 import { fontAssets } from '@/ui/typography';
@@ -22,6 +25,22 @@ function QueryProvider({ children }: { children: ReactNode }): ReactNode {
   const [queryClient] = useState(() => createQueryClient((message) => showToast({ message })));
   useEffect(() => watchDeviceState(), []);
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
+}
+
+function AuthorizationProvider({ children }: { children: ReactNode }): ReactNode {
+  const { secureStorage, billing } = useServices();
+  const showToast = useShowToast();
+  const [store] = useState(() =>
+    createAccountStore(secureStorage, () =>
+      showToast({ message: 'Couldn’t save your account details on this device.' }),
+    ),
+  );
+  // Like the server URL, the tokens are set before any descendant starts a request.
+  useLayoutEffect(() => {
+    setAuthorization(createAuthorization(store, billing));
+    return () => setAuthorization(null);
+  }, [store, billing]);
+  return <AccountProvider store={store}>{children}</AccountProvider>;
 }
 
 export function App({ services }: { services: Services }): ReactNode {
@@ -37,7 +56,9 @@ export function App({ services }: { services: Services }): ReactNode {
             <ToastProvider>
               <QueryProvider>
                 <StatusBar style="auto" />
-                <AppNavigation />
+                <AuthorizationProvider>
+                  <AppNavigation />
+                </AuthorizationProvider>
               </QueryProvider>
             </ToastProvider>
           </KeyboardProvider>

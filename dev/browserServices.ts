@@ -4,6 +4,10 @@ import { browserImageFiles } from './browserImageFiles';
 
 /** Stand-ins for the native modules that do not work in the browser preview. */
 export const browserServices: Partial<Services> = {
+  secureStorage: {
+    getItem: (key) => window.localStorage.getItem(key),
+    setItem: (key, value) => window.localStorage.setItem(key, value),
+  },
   dialogs: {
     confirmAction: async ({ title, message }) => window.confirm(`${title}\n\n${message}`),
   },

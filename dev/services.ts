@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import type { Services } from '@/core/services';
 import { createDeviceServices } from '@/core/services/deviceServices';
 
+import { createFakeBilling, type FakeBilling } from './billing.fake';
 import { browserServices } from './browserServices';
 
 const SERVER_PORT = 8000;
@@ -14,9 +15,12 @@ function getServerUrl(): string {
   return process.env.EXPO_PUBLIC_SERVER_URL ?? `http://${host}:${SERVER_PORT}`;
 }
 
-export function createDevelopmentServices(): Services {
-  return {
+export type DevelopmentServices = Services & { billing: FakeBilling };
+
+export function createDevelopmentServices(): DevelopmentServices {
+  const services = {
     ...createDeviceServices(getServerUrl()),
     ...(Platform.OS === 'web' && browserServices),
   };
+  return { ...services, billing: createFakeBilling(services.secureStorage) };
 }

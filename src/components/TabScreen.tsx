@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { IconButton } from '@/ui/IconButton';
 import { Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { createStyles, spacing } from '@/ui/theme';
@@ -17,6 +19,7 @@ type TabScreenProps = {
 /** The frame of a tab: a large title with its actions, above the content. */
 export function TabScreen({ title, actions, children }: TabScreenProps): ReactNode {
   const styles = useStyles();
+  const navigation = useNavigation();
   const paddingTop = useSafeAreaInsets().top;
   return (
     <View style={[styles.screen, { paddingTop }]}>
@@ -32,6 +35,11 @@ export function TabScreen({ title, actions, children }: TabScreenProps): ReactNo
           {title}
         </Text>
         {actions}
+        <IconButton
+          icon="account-circle-outline"
+          label="Profile"
+          onPress={() => navigation.navigate('Profile')}
+        />
       </Row>
       {children}
     </View>

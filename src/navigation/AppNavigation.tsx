@@ -1,12 +1,17 @@
-import { createStaticNavigation, type Theme } from '@react-navigation/native';
+import {
+  createStaticNavigation,
+  useNavigationContainerRef,
+  type Theme,
+} from '@react-navigation/native';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 import { useOnboardingState } from '@/db/onboarding';
 import { colorsByScheme, useScheme, type Scheme } from '@/ui/theme';
 import { fonts } from '@/ui/typography';
 
 import { RootStack } from './RootStack';
+import { useAccessRequests } from './useAccessRequests';
 
 const Navigation = createStaticNavigation(RootStack);
 
@@ -32,6 +37,16 @@ const themesByScheme = {
 
 export function AppNavigation(): ReactNode {
   const theme = themesByScheme[useScheme()];
-  if (useOnboardingState() === 'loading') return null;
-  return <Navigation theme={theme} linking={linking} onReady={hideSplashScreen} />;
+  const onboardingState = useOnboardingState();
+  const navigationRef = useNavigationContainerRef();
+  const [isReady, setIsReady] = useState(false);
+  useAccessRequests(isReady && onboardingState === 'completed' ? navigationRef : null);
+
+  function handleReady(): void {
+    setIsReady(true);
+    hideSplashScreen();
+  }
+
+  if (onboardingState === 'loading') return null;
+  return <Navigation ref={navigationRef} theme={theme} linking={linking} onReady={handleReady} />;
 }

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useOnboardingState } from '@/db/onboarding';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 
+import { accountScreens } from './accountScreens';
 import { defaultHeaderOptions } from './headerOptions';
 import { ScreenLayout } from './ScreenLayout';
 import { Tabs } from './Tabs';
@@ -27,6 +28,7 @@ export const RootStack = createNativeStackNavigator({
       if: useIsOnboarded,
       screens: {
         Tabs: { screen: Tabs, options: { headerShown: false, title: 'Tailscope' } },
+        ...accountScreens,
       },
     },
   },

@@ -1,12 +1,16 @@
 import { openSettings } from 'expo-linking';
 
 import type { Services } from '.';
+import { billingWithoutPlans } from './billing';
 import { nativeDialogs } from './dialogs';
+import { nativeSecureStorage } from './secureStorage';
 import { nativeImageFiles } from './imageFiles';
 
 export function createDeviceServices(serverUrl: string): Services {
   return {
     serverUrl,
+    billing: billingWithoutPlans,
+    secureStorage: nativeSecureStorage,
     dialogs: nativeDialogs,
     imageFiles: nativeImageFiles,
     openSettings,

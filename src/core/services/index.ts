@@ -1,11 +1,15 @@
 import { createContext, use } from 'react';
 
+import type { BillingService } from './billing';
 import type { DialogService } from './dialogs';
+import type { SecureStorage } from './secureStorage';
 import type { ImageFileService } from './imageFiles';
 
 /** The dependencies that an entry point hands to App. */
 export type Services = {
   serverUrl: string;
+  billing: BillingService;
+  secureStorage: SecureStorage;
   dialogs: DialogService;
   imageFiles: ImageFileService;
   /** Opens this app's page in the system settings, where permissions are granted. */

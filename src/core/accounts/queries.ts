@@ -1,0 +1,72 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import {
+  deleteAccount,
+  sendSignInCode,
+  updateAccount,
+  verifySignInCode,
+  type AccountUpdate,
+  type CodeRequest,
+  type CodeVerification,
+} from '../api/generated';
+import { useServices } from '../services';
+import type { Plan, PlanId } from '../services/billing';
+import { useAccountStore } from './hooks';
+import { purchasePlan, restorePurchase, type PurchaseOutcome } from './purchasing';
+
+export function useSendCodeMutation(): UseMutationResult<void, Error, CodeRequest> {
+  return useMutation({ mutationFn: (request: CodeRequest) => sendSignInCode(request) });
+}
+
+export function useVerifyCodeMutation(): UseMutationResult<void, Error, CodeVerification> {
+  const store = useAccountStore();
+  return useMutation({
+    mutationFn: async (verification: CodeVerification) => {
+      const { token, user } = await verifySignInCode(verification);
+      store.updateCredentials({ session: { token, user, verifiedAtMs: Date.now() } });
+    },
+  });
+}
+
+export function useUpdateAccountMutation(): UseMutationResult<void, Error, AccountUpdate> {
+  const store = useAccountStore();
+  return useMutation({
+    mutationFn: async (update: AccountUpdate) => {
+      const user = await updateAccount(update);
+      const { session } = store.getState().credentials;
+      if (session?.user.id === user.id) store.updateCredentials({ session: { ...session, user } });
+    },
+  });
+}
+
+export function useDeleteAccountMutation(): UseMutationResult<void, Error, void> {
+  const store = useAccountStore();
+  return useMutation({
+    mutationFn: () => deleteAccount(),
+    onSuccess: () => store.updateCredentials({ session: null }),
+  });
+}
+
+export function usePlansQuery(): UseQueryResult<Plan[]> {
+  const { billing } = useServices();
+  // Not kept between visits, because a purchase ends the eligibility for a trial.
+  return useQuery({ queryKey: ['plans'], queryFn: () => billing.getPlans(), gcTime: 0 });
+}
+
+export type StoreRequest = { kind: 'purchase'; planId: PlanId } | { kind: 'restore' };
+
+export function useStoreMutation(): UseMutationResult<PurchaseOutcome, Error, StoreRequest> {
+  const store = useAccountStore();
+  const { billing } = useServices();
+  return useMutation({
+    mutationFn: (request: StoreRequest) =>
+      request.kind === 'purchase'
+        ? purchasePlan(store, billing, request.planId)
+        : restorePurchase(store, billing),
+  });
+}

@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { LegalLinks } from '@/components/LegalLinks';
+import { describeOffer, getSavingPercent } from '@/core/accounts/plans';
+import { usePlansQuery, useStoreMutation } from '@/core/accounts/queries';
+import { useAccessCompletion } from '@/core/accounts/useAccessCompletion';
+import type { Plan, PlanId } from '@/core/services/billing';
+import { Button, TextButton } from '@/ui/Button';
+import { Hero } from '@/ui/Hero';
+import { IconButton } from '@/ui/IconButton';
+import { Logo } from '@/ui/Logo';
+import { BottomBar, useContentPadding } from '@/ui/Screen';
+import { Column } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme';
+
+import { OutcomeBanner } from './OutcomeBanner';
+import { PlanOption } from './PlanOption';
+import { PlansPlaceholder } from './PlansPlaceholder';
+import { ProBenefits } from './ProBenefits';
+import { VerificationNotice } from './VerificationNotice';
+
+export function PaywallScreen(): ReactNode {
+  const navigation = useNavigation();
+  const paddingTop = useSafeAreaInsets().top + spacing.xs;
+  const contentPadding = useContentPadding();
+  const plansQuery = usePlansQuery();
+  const storeMutation = useStoreMutation();
+  const [selectedPlanId, setSelectedPlanId] = useState<PlanId | null>(null);
+  useAccessCompletion('Paywall');
+
+  const plans = plansQuery.data ?? [];
+  const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
+  const pendingKind = storeMutation.isPending ? storeMutation.variables.kind : null;
+
+  return (
+    <Column fill>
+      <Hero style={[styles.header, { paddingTop }]}>
+        <IconButton icon="close" label="Close" color="text" onPress={navigation.goBack} />
+        <TextButton
+          label={pendingKind === 'restore' ? 'Restoring…' : 'Restore'}
+          disabled={storeMutation.isPending}
+          onPress={() => storeMutation.mutate({ kind: 'restore' })}
+        />
+      </Hero>
+      <ScrollView bounces={false}>
+        <Hero style={styles.hero}>
+          <Logo />
+          <Column gap="xs">
+            <Text role="heading" variant="title">
+              Tailscope Pro
+            </Text>
+            <Text color="textSecondary">From tail number to a report you can sign.</Text>
+          </Column>
+        </Hero>
+        <Column gap="lg" style={[contentPadding, styles.content]}>
+          <VerificationNotice />
+          <ProBenefits />
+          {plans.length === 0 ? (
+            <PlansPlaceholder query={plansQuery} />
+          ) : (
+            <Column role="radiogroup" aria-label="Plan" gap="sm">
+              {plans.map((plan) => (
+                <PlanOption
+                  key={plan.id}
+                  plan={plan}
+                  savingPercent={getSavingPercent(plan, plans)}
+                  isSelected={plan === selectedPlan}
+                  disabled={storeMutation.isPending}
+                  onSelect={() => setSelectedPlanId(plan.id)}
+                />
+              ))}
+            </Column>
+          )}
+        </Column>
+      </ScrollView>
+      {(selectedPlan || storeMutation.data) && (
+        <BottomBar>
+          {storeMutation.data && <OutcomeBanner outcome={storeMutation.data} />}
+          {selectedPlan && (
+            <Offer
+              plan={selectedPlan}
+              isPurchasing={pendingKind === 'purchase'}
+              disabled={storeMutation.isPending}
+              onPurchase={() => storeMutation.mutate({ kind: 'purchase', planId: selectedPlan.id })}
+            />
+          )}
+        </BottomBar>
+      )}
+    </Column>
+  );
+}
+
+type OfferProps = { plan: Plan; isPurchasing: boolean; disabled: boolean; onPurchase: () => void };
+
+function Offer({ plan, isPurchasing, disabled, onPurchase }: OfferProps): ReactNode {
+  const { actionLabel, renewalTerms } = describeOffer(plan);
+  return (
+    <>
+      <Button
+        label={isPurchasing ? 'Purchasing…' : actionLabel}
+        isLoading={isPurchasing}
+        disabled={disabled}
+        onPress={onPurchase}
+      />
+      <Column>
+        <Text variant="footnote" color="textSecondary" align="center">
+          {renewalTerms}
+        </Text>
+        <LegalLinks />
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingBottom: 0,
+    paddingLeft: spacing.xs,
+  },
+  hero: { paddingTop: spacing.xs, paddingBottom: spacing.xl },
+  content: { paddingTop: spacing.lg },
+});

@@ -1,0 +1,33 @@
+export const credits = [
+  {
+    title: 'Registrations',
+    subtitle:
+      'The FAA Civil Aviation Registry’s Releasable Aircraft Database. Owners’ names and addresses are left out. The FAA does not endorse Tailscope.',
+  },
+  {
+    title: 'Directives',
+    subtitle: 'The FAA’s Dynamic Regulatory System (DRS), at drs.faa.gov.',
+  },
+  {
+    title: 'Type data',
+    subtitle: 'FAA type certificate data sheets. Each entry names its sheet and date.',
+  },
+  {
+    title: 'Performance tables',
+    subtitle: 'Manufacturers’ pilot’s operating handbooks. Each table names its source.',
+  },
+  {
+    title: 'Typical figures',
+    subtitle: 'Published specifications of a model. An individual aircraft can differ.',
+  },
+  {
+    title: 'Traffic',
+    subtitle:
+      'By default, adsb.lol and its volunteer receivers, under the Open Database License (ODbL) 1.0.',
+  },
+  { title: 'Airports', subtitle: 'The airportsdata package, under the MIT License.' },
+  {
+    title: 'Tail number recognition',
+    subtitle: 'RapidOCR with PaddleOCR models, under the Apache License 2.0.',
+  },
+];
