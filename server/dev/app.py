@@ -8,10 +8,13 @@ from tailscope.app import create_app
 from tailscope.clock import get_system_time
 from tailscope.services import Services
 from tailscope.settings import ServerSettings
+from tailscope.traffic.feed import TrafficFeed
+from tailscope.traffic.readsb_feed import ReadsbFeed
 
 from .logins import router as logins_router
 from .mail import ConsoleMailer
 from .receipts import verify_fake_receipt
+from .simulated_feed import SimulatedFeed
 
 BROWSER_PREVIEW_ORIGIN_PATTERN = r"http://(localhost|127\.0\.0\.1):\d+"
 
@@ -20,11 +23,18 @@ class DevelopmentSettings(ServerSettings):
     secret_key: SecretStr = SecretStr("development-only-secret-key-0123456789")
 
 
+def create_traffic_feed(settings: DevelopmentSettings) -> TrafficFeed:
+    if settings.traffic_feed_url:
+        return ReadsbFeed(settings, get_system_time)
+    return SimulatedFeed(settings.data_directory, get_system_time)
+
+
 def create_development_app(settings: DevelopmentSettings) -> FastAPI:
     services = Services(
         clock=get_system_time,
         mailer=ConsoleMailer(),
         receipt_verifier=verify_fake_receipt,
+        traffic_feed=create_traffic_feed(settings),
     )
     app = create_app(settings, services)
     app.include_router(logins_router)

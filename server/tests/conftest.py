@@ -17,6 +17,7 @@ from tailscope.services import Services
 from tailscope.settings import ServerSettings
 from tests.accounts.factories import build_receipt, create_user
 from tests.clock import FakeClock
+from tests.traffic.factories import MockProvider
 
 hypothesis.settings.register_profile(
     "seeded",
@@ -76,11 +77,17 @@ def mailer():
 
 
 @pytest.fixture
-def services(clock, mailer):
+def traffic_provider(clock):
+    return MockProvider(clock)
+
+
+@pytest.fixture
+def services(settings, clock, mailer, traffic_provider):
     return Services(
         clock=clock,
         mailer=mailer,
         receipt_verifier=verify_fake_receipt,
+        traffic_feed=traffic_provider.create_feed(settings),
     )
 
 

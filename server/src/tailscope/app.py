@@ -26,6 +26,8 @@ from tailscope.scan.queue import ScanQueue
 from tailscope.scan.routes import router as scan_router
 from tailscope.services import Services
 from tailscope.settings import ServerSettings
+from tailscope.traffic.cache import TrafficCache
+from tailscope.traffic.routes import router as traffic_router
 
 # Routes that receive images set their own max_body_size.
 MAX_BODY_BYTES = 256 * 1024
@@ -39,6 +41,7 @@ ROUTERS = [
     entitlements_router,
     health_router,
     scan_router,
+    traffic_router,
 ]
 
 
@@ -65,6 +68,7 @@ def create_app(settings: ServerSettings, services: Services) -> FastAPI:
     app.state.services = services
     app.state.session_factory = sessionmaker(engine, expire_on_commit=False)
     app.state.rate_limiter = RateLimiter()
+    app.state.traffic_cache = TrafficCache(services.traffic_feed, services.clock)
     app.state.scan_queue = ScanQueue()
 
     app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=1)

@@ -8,6 +8,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 
 # RFC 7518 section 3.2: an HS256 key has at least 256 bits.
 MIN_SECRET_KEY_LENGTH = 32
+TRAFFIC_FEED_URL_PATTERN = r"^https?://([^{}\s]|\{(lat|lon|radius_nm)\})+$"
 
 
 class Settings(BaseSettings):
@@ -40,4 +41,8 @@ class ServerSettings(Settings):
     smtp_password: SecretStr | None = None
     smtp_sender: str | None = None
 
-    traffic_feed_url: str | None = None
+    traffic_feed_url: Annotated[str, Field(pattern=TRAFFIC_FEED_URL_PATTERN)] | None = None
+    traffic_feed_key: SecretStr | None = None
+    traffic_feed_key_header: str = "x-api-key"
+    traffic_feed_attribution: str | None = None
+    traffic_min_interval_seconds: Annotated[float, Field(ge=0, le=50)] = 10
