@@ -5,10 +5,12 @@ import re
 TRUNCATION_MARK = "…"
 PLACEHOLDERS = frozenset({"", "_empty_", "unknown", "this information is not available."})
 
-PAGE_MARKER_PATTERN = re.compile(r"\s*[(\[]{2}Page \d+[)\]]{2}\s*")
+PAGE_MARKER_PATTERN = re.compile(r"(?:[(\[]{2}Page \d+[)\]]{2}|Start Printed Page \d+)\s*")
+# A table's horizontal rules and dot leaders.
+TABLE_RULE_PATTERN = re.compile(r"-{5,}|\.{4,}")
 # The Federal Register wraps lines at about 70 columns. Headings and table rows are shorter.
 MIN_WRAPPED_LINE_LENGTH = 55
-PARAGRAPH_LABEL_PATTERN = re.compile(r"\((?:[a-z]{1,4}|\d\d?)\) [A-Z]")
+PARAGRAPH_LABEL_PATTERN = re.compile(r"\((?:[a-z]{1,4}|\d\d?)\) [A-Z\d]")
 
 # The layouts since about 1989. The bare phrase "This AD applies to" is no anchor, because it
 # also opens the standard note about modified products.
@@ -28,7 +30,7 @@ HEADER_END_PATTERN = re.compile(r"(?<=\.)\n\n(?!.*(?i:serial|s/n|\bappl|\bmodel)
 
 NEXT_HEADING = (
     r"(?:Subject|Unsafe\ Condition|Reason|Compliance|Affected\ ADs?|Effective\ Date"
-    r"|Definitions?|Actions\ and\ Compliance|Required\ Actions|Comments\ Due\ Date)"
+    r"|Definitions?|Actions\ and\ Compliance|Required\ Actions|Related\ Information)"
 )
 APPLICABILITY_END_PATTERN = re.compile(
     rf"""
@@ -37,12 +39,13 @@ APPLICABILITY_END_PATTERN = re.compile(
     | \b(?:Compliance|COMPLIANCE) (?: \ ?: | \ (?:is\ )?required )
     | (?:\([a-z]\)\ )? (?i:what\ is\ the\ unsafe\ condition|who\ must\ comply)
     | (?i:note\ ?\d?\ ?:\ this\ (?:AD|airworthiness\ directive(?:\ \(AD\))?)\ applies\ to\ each)
-    | ^To\ (?:prevent|preclude|detect)\b
+    | (?:^|(?<=\.\ )) To\ (?:prevent|preclude|detect|determine|[aei][ns]sure|be\ accomplished)\b
     | This\ rescission\ is\ effective
-    | FOOTER:
+    | FOOTER: | ^Issued\ (?:in|on)\b
     """,
     re.VERBOSE | re.MULTILINE,
 )
+UNFINISHED_SENTENCE_PATTERN = re.compile(r"(?:[,;:]| [A-Za-z]+)$")
 
 # Only wording that imposes a repetition. "Repetitive inspections" alone does not: a directive can
 # mention those of another directive in order to end them.
@@ -77,7 +80,7 @@ def clean_text(text: str | None) -> str | None:
         return None
     # DRS sends line breaks and tabs as the two-character sequences \n and \t.
     text = PAGE_MARKER_PATTERN.sub(" ", text.replace("\\n", "\n").replace("\\t", " "))
-    lines = [" ".join(line.split()) for line in text.splitlines()]
+    lines = [" ".join(line.split()) for line in TABLE_RULE_PATTERN.sub(" ", text).splitlines()]
     parts = []
     for line, next_line in zip(lines, [*lines[1:], ""], strict=False):
         if not is_wrapped(line, next_line):
@@ -107,7 +110,8 @@ def extract_applicability(text: str) -> str | None:
 
     end_indexes = [end.start() for pattern in end_patterns if (end := pattern.search(remainder))]
     paragraph = remainder[: min(end_indexes, default=None)].strip()
-    if paragraph and not end_indexes and not paragraph.endswith((".", ".)", TRUNCATION_MARK)):
+    # A complete paragraph ends with a period, or with the last number of a table.
+    if not end_indexes and UNFINISHED_SENTENCE_PATTERN.search(paragraph[-30:]):
         return paragraph + TRUNCATION_MARK
     return paragraph or None
 
