@@ -1,0 +1,96 @@
+"""Manufacturer families: the names under which one line of products has been built and held."""
+
+import re
+import tomllib
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import dataclass, field
+from functools import cache, cached_property
+from importlib.resources import files
+from typing import Any, Literal, get_args
+
+from tailscope.directives.matching.designators import normalize_name
+
+ProductKind = Literal["aircraft", "engine", "propeller"]
+PRODUCT_KINDS: tuple[ProductKind, ...] = get_args(ProductKind)
+
+
+@dataclass(frozen=True, eq=False)
+class Family:
+    """One table of a file in data/. docs/matching.md describes the fields."""
+
+    kind: ProductKind
+    name: str
+    holders: list[str]
+    builders: list[str] = field(default_factory=list)
+    is_piston: bool = False
+    aliases: dict[str, list[str]] = field(default_factory=dict)
+
+    @cached_property
+    def names(self) -> tuple[str, ...]:
+        """The display name, and then every other name."""
+        return (self.name, *self.holders, *self.builders)
+
+    def expand_alias(self, key: str) -> list[str]:
+        """Return the model names of the first alias whose pattern matches all of `key`."""
+        for pattern, templates in self.aliases.items():
+            if match := re.fullmatch(pattern, key):
+                return [match.expand(template) for template in templates]
+        return []
+
+
+def split_words(text: str) -> list[str]:
+    return re.findall(r"[A-Z0-9]+", normalize_name(text))
+
+
+def join_words(text: str) -> str:
+    return " ".join(split_words(text))
+
+
+class FamilyFinder:
+    """Finds the families whose names occur in a text as whole words."""
+
+    def __init__(self, named_families: Iterable[tuple[str, Family]]) -> None:
+        self._families_by_key: dict[str, set[Family]] = defaultdict(set)
+        self._names_by_key: dict[str, str] = {}
+        for name, family in named_families:
+            self._families_by_key[join_words(name)].add(family)
+            self._names_by_key[join_words(name)] = name
+        # The longest name wins, so that Airbus Helicopters is not Airbus.
+        keys = sorted(self._names_by_key, key=len, reverse=True)
+        self._pattern = re.compile(rf"\b(?:{'|'.join(keys)})\b")
+
+    def find_families(self, text: str) -> frozenset[Family]:
+        keys = self._pattern.findall(join_words(text))
+        return frozenset(family for key in keys for family in self._families_by_key[key])
+
+    def get_name(self, text: str) -> str | None:
+        """Return the name that all of `text` spells."""
+        return self._names_by_key.get(join_words(text))
+
+
+def read_data_file(file_name: str) -> dict[str, Any]:
+    path = files("tailscope.directives.matching") / "data" / file_name
+    return tomllib.loads(path.read_text(encoding="utf-8"))
+
+
+@cache
+def load_families(kind: ProductKind) -> list[Family]:
+    aliases_by_family = read_data_file("model_aliases.toml").get(kind, {})
+    return [
+        Family(kind=kind, name=name, aliases=aliases_by_family.get(name, {}), **fields)
+        for name, fields in read_data_file(f"{kind}_families.toml").items()
+    ]
+
+
+@cache
+def get_holder_finder() -> FamilyFinder:
+    """For the makes and the title of a directive."""
+    families = [family for kind in PRODUCT_KINDS for family in load_families(kind)]
+    return FamilyFinder((name, family) for family in families for name in family.holders)
+
+
+@cache
+def get_make_finder(kind: ProductKind) -> FamilyFinder:
+    """For a make from the registry or from a user."""
+    return FamilyFinder((name, family) for family in load_families(kind) for name in family.names)

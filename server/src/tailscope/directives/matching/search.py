@@ -1,0 +1,139 @@
+"""Matching and suggestions for a make and a model that a user types."""
+
+from collections import Counter
+
+from sqlalchemy.orm import Session
+
+from tailscope.directives.matching.designators import parse_designator
+from tailscope.directives.matching.families import ProductKind, get_make_finder, split_words
+from tailscope.directives.matching.index import DirectiveIndex, IndexedDirective, ListedModel
+from tailscope.directives.matching.loading import get_index
+from tailscope.directives.matching.lookup import ModelLookup
+from tailscope.directives.matching.products import (
+    match_airframe,
+    match_engine,
+    match_propeller,
+    split_engine_model,
+)
+from tailscope.directives.models import DirectiveKind
+
+MAX_SUGGESTION_COUNT = 8
+
+MATCH_FUNCTIONS = {"aircraft": match_airframe, "engine": match_engine, "propeller": match_propeller}
+
+
+def has_word_prefixes(text: str, query: str) -> bool:
+    """Return whether each word of `query` starts some word of `text`."""
+    words = split_words(text)
+    return all(any(word.startswith(prefix) for word in words) for prefix in split_words(query))
+
+
+def find_appliance_directives(
+    index: DirectiveIndex, make: str, model: str
+) -> set[IndexedDirective]:
+    """`make` and `model` name the appliance, or the aircraft or engine that it is installed on."""
+    host_directives = find_product_directives(index, "aircraft", make, model)
+    host_directives |= find_product_directives(index, "engine", make, model)
+    return {
+        directive
+        for directive in index.directives
+        if directive.kind == "appliance"
+        and (
+            directive in host_directives
+            or (
+                has_word_prefixes(" ".join([*directive.makes, directive.title]), make)
+                and has_word_prefixes(
+                    " ".join([*directive.models, directive.title, directive.subject]), model
+                )
+            )
+        )
+    }
+
+
+def find_product_directives(
+    index: DirectiveIndex, kind: ProductKind, make: str, model: str
+) -> set[IndexedDirective]:
+    if model.strip():
+        return set(MATCH_FUNCTIONS[kind](index, make, model).get_bases())
+    lookup = ModelLookup(index, kind, make)
+    return {
+        directive
+        for directive in index.directives
+        if (directive.kind == kind or lookup.families)
+        and (not make.strip() or lookup.is_make_named(directive))
+    }
+
+
+def find_directive_ids(session: Session, *, kind: DirectiveKind, make: str, model: str) -> set[str]:
+    """Return the ids of a product's directives, of every status. Either name may be empty.
+
+    The result includes directives of other kinds that list the product.
+    """
+    index = get_index(session)
+    if kind == "appliance":
+        return {directive.id for directive in find_appliance_directives(index, make, model)}
+    return {directive.id for directive in find_product_directives(index, kind, make, model)}
+
+
+def suggest_makes(session: Session, *, kind: DirectiveKind, text: str) -> list[str]:
+    """Return the makes that match `text` by any of their names, most directives first."""
+    directive_counts: Counter[tuple[str, ...]] = Counter()
+    for directive in get_index(session).directives:
+        if directive.kind == kind:
+            directive_counts.update(
+                [family.names for family in directive.families if family.kind == kind]
+                or [(make,) for make in directive.makes]
+            )
+    makes = [
+        names[0]
+        for names, _count in directive_counts.most_common()
+        if any(has_word_prefixes(name, text) for name in names)
+    ]
+    return sorted(makes, key=lambda make: not has_word_prefixes(make, text))[:MAX_SUGGESTION_COUNT]
+
+
+def get_natural_order(model: ListedModel) -> list[str]:
+    """A sort key that puts PT6A-28 before PT6A-114."""
+    return [token.zfill(8) if token.isdigit() else token for token in model.designator.tokens]
+
+
+def search_models(
+    index: DirectiveIndex, kind: ProductKind, make: str, text: str
+) -> list[ListedModel]:
+    """Return the make's models that contain `text`. Those that start with it are first."""
+    lookup = ModelLookup(index, kind, make)
+    key = parse_designator(split_engine_model(text)[0] if kind == "engine" else text).key
+    models = [
+        model
+        for model in index.models
+        if key in model.designator.key and model.kind == kind and lookup.is_own_model(model)
+    ]
+    return sorted(
+        models,
+        key=lambda model: (not model.designator.key.startswith(key), get_natural_order(model)),
+    )
+
+
+def suggest_models(session: Session, *, kind: DirectiveKind, make: str, text: str) -> list[str]:
+    index = get_index(session)
+    if kind == "appliance":
+        make_directives = find_appliance_directives(index, make, "")
+        models = [
+            model
+            for model in index.models
+            if model.kind == kind
+            and has_word_prefixes(model.name, text)
+            and model.directives & make_directives
+        ]
+    else:
+        models = search_models(index, kind, make, text)
+    return [model.name for model in models[:MAX_SUGGESTION_COUNT]]
+
+
+def split_make(kind: ProductKind, text: str) -> tuple[str, str]:
+    """Split "lycoming o-320" into ("Lycoming", "o-320"). The make is "" if `text` has none."""
+    words = text.split()
+    for word_count in range(len(words), 0, -1):
+        if name := get_make_finder(kind).get_name(" ".join(words[:word_count])):
+            return name, " ".join(words[word_count:])
+    return "", " ".join(words)
