@@ -17,6 +17,7 @@ from tailscope.catalog.loader import get_catalog
 from tailscope.catalog.routes import router as catalog_router
 from tailscope.database import create_database_engine
 from tailscope.datasets.routes import router as datasets_router
+from tailscope.directives.research.routes import router as research_router
 from tailscope.entitlements.routes import router as entitlements_router
 from tailscope.errors import ApiError, ErrorBody, handle_exception
 from tailscope.health import router as health_router
@@ -40,6 +41,7 @@ ROUTERS = [
     datasets_router,
     entitlements_router,
     health_router,
+    research_router,
     scan_router,
     traffic_router,
 ]

@@ -8,7 +8,8 @@ from tailscope.directives.matching.families import read_data_file
 from tailscope.directives.matching.index import DirectiveIndex, IndexedDirective
 
 FALLBACK_CATEGORY_ID = "other"
-ANY_PRODUCT_PATTERN = re.compile(r"(Airworthiness Directives?\W+)?(Various|All)\b", re.IGNORECASE)
+MIN_ACCESSORY_ENGINE_COUNT = 20
+ANY_MAKE_PATTERN = re.compile(r"(Airworthiness Directives?\W+)?(Various|All)\b", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -17,6 +18,7 @@ class Category:
     name: str
     group: str
     keywords: list[str]
+    is_accessory: bool = False
 
     @cached_property
     def _pattern(self) -> re.Pattern[str]:
@@ -40,18 +42,33 @@ def find_categories(*texts: str) -> set[str]:
     return {item.id for item in load_categories().values() if item.is_mentioned(text)}
 
 
+def is_equipment_directive(directive: IndexedDirective) -> bool:
+    """Includes an aircraft directive such as "All Hot Air Balloons" for "KUBICEK BURNERS"."""
+    if directive.kind == "appliance":
+        return True
+    is_for_any_make = ANY_MAKE_PATTERN.match(directive.title) or not directive.makes
+    return bool(is_for_any_make) and not re.search("[0-9]", "".join(directive.models))
+
+
 def categorize_directive(directive: IndexedDirective) -> set[str]:
-    # Where DRS has no model for a directive, the first entry names the equipment.
-    descriptions = [directive.subject, directive.title, *directive.models[:1]]
-    if directive.kind == "appliance" or ANY_PRODUCT_PATTERN.match(directive.title):
-        return find_categories(*descriptions) or {FALLBACK_CATEGORY_ID}
-    # The FAA files some equipment directives under the aircraft or the engine. Their model lists
-    # span several manufacturers, or are only examples.
+    if is_equipment_directive(directive):
+        # Where DRS has no model for a directive, the first entry names the equipment.
+        category_ids = find_categories(directive.subject, directive.title, *directive.models[:1])
+        return category_ids or {FALLBACK_CATEGORY_ID}
+
+    # The FAA files other equipment directives under the aircraft or the engine. Their model lists
+    # span several manufacturers, are only examples, or name every piston engine with an accessory.
+    category_ids = set()
     if len(directive.families) > 1 and len(directive.makes) > 1:
-        return find_categories(directive.subject)
-    if directive.open_applicability and directive.kind != "propeller":
-        return find_categories(directive.subject) & find_categories(directive.open_applicability)
-    return set()
+        category_ids |= find_categories(directive.subject)
+    equipment_text, has_examples, _examples = directive.applicability.partition("not limited to")
+    if has_examples and directive.kind != "propeller":
+        category_ids |= find_categories(directive.subject) & find_categories(equipment_text)
+    is_piston = any(family.is_piston for family in directive.families)
+    if is_piston and len(directive.models) >= MIN_ACCESSORY_ENGINE_COUNT:
+        mentioned_ids = find_categories(directive.subject, directive.applicability)
+        category_ids |= {key for key in mentioned_ids if load_categories()[key].is_accessory}
+    return category_ids
 
 
 def group_by_category(index: DirectiveIndex) -> dict[str, set[IndexedDirective]]:

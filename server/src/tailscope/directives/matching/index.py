@@ -36,8 +36,7 @@ class IndexedDirective:
     subject: str
     makes: Sequence[str]
     models: Sequence[str]
-    open_applicability: str = ""
-    """The applicability text before "not limited to", which introduces a list of examples."""
+    applicability: str
     families: frozenset[Family] = frozenset()
     """The manufacturers whose products it lists. DirectiveIndex sets it."""
 

@@ -1,6 +1,6 @@
 """Builds the index and the categories from the database, once per import."""
 
-from sqlalchemy import func, select
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tailscope.datasets.cache import DatasetCache
@@ -10,10 +10,6 @@ from tailscope.directives.models import Directive
 
 
 def build_index(session: Session) -> DirectiveIndex:
-    # instr returns 0 if the phrase is absent, which selects an empty string.
-    open_applicability = func.substr(
-        Directive.applicability, 1, func.instr(Directive.applicability, "not limited to")
-    )
     query = select(
         Directive.id,
         Directive.kinds,
@@ -22,7 +18,7 @@ def build_index(session: Session) -> DirectiveIndex:
         Directive.subject,
         Directive.makes,
         Directive.models,
-        open_applicability.label("open_applicability"),
+        Directive.applicability,
     )
     return DirectiveIndex(
         IndexedDirective(
@@ -33,7 +29,7 @@ def build_index(session: Session) -> DirectiveIndex:
             subject=row.subject,
             makes=row.makes,
             models=row.models,
-            open_applicability=row.open_applicability or "",
+            applicability=row.applicability or "",
         )
         for row in session.execute(query)
     )
