@@ -7,8 +7,12 @@ from sqlalchemy.orm import Session
 from tailscope.database import create_database_engine
 from tailscope.settings import Settings
 
+from .registry import load_sample_registry
+
 # In dependency order.
-SAMPLE_LOADERS: list[Callable[[Session, Settings], None]] = []
+SAMPLE_LOADERS: list[Callable[[Session, Settings], None]] = [
+    load_sample_registry,
+]
 
 
 def load_sample_data(settings: Settings) -> None:

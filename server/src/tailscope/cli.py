@@ -87,3 +87,23 @@ def run_directives_import(
             session, settings, progress, directory=directory, now=get_system_time()
         )
     typer.echo(f"Imported {result.read_count:,} directives. {result.row_count:,} are in service.")
+
+
+@cli.command("import-registry")
+def run_registry_import(
+    archive: Annotated[
+        Path | None,
+        typer.Option(exists=True, dir_okay=False, help="Read a saved ReleasableAircraft.zip."),
+    ] = None,
+) -> None:
+    """Download and import the FAA's aircraft registry."""
+    from tailscope.aircraft.importer.service import import_registry
+    from tailscope.clock import get_system_time
+    from tailscope.datasets.importing import open_import
+
+    settings = load_settings(Settings)
+    with open_import(settings) as (session, progress):
+        row_count = import_registry(
+            session, settings, progress, archive_path=archive, now=get_system_time()
+        )
+    typer.echo(f"Imported {row_count:,} registrations.")

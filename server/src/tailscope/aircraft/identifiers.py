@@ -5,6 +5,11 @@ import re
 NON_ALPHANUMERIC_PATTERN = re.compile(r"[^A-Z0-9]+")
 
 
+def split_words(text: str) -> list[str]:
+    """Return the uppercase runs of letters and digits: "Van's RV-7" gives VANS, RV and 7."""
+    return NON_ALPHANUMERIC_PATTERN.sub(" ", text.upper().replace("'", "").replace("’", "")).split()
+
+
 def normalize_designator(text: str) -> str:
     """Return the uppercase letters and digits of `text`: "PA 28-181" gives "PA28181"."""
     return NON_ALPHANUMERIC_PATTERN.sub("", text.upper())
@@ -12,5 +17,7 @@ def normalize_designator(text: str) -> str:
 
 def build_model_id(make: str, model: str) -> str:
     """Return an id such as "piper-pa28181" or "vans-rv7"."""
-    make_slug = NON_ALPHANUMERIC_PATTERN.sub("-", make.upper().replace("'", "")).strip("-")
-    return f"{make_slug}-{normalize_designator(model)}".lower()
+    make_slug = "-".join(split_words(make))
+    # An EC135 P2+ is not an EC135 P2.
+    designator = normalize_designator(model.replace("+", "PLUS"))
+    return f"{make_slug}-{designator}".lower()

@@ -1,0 +1,1 @@
+"""Imports the FAA's releasable aircraft archive."""

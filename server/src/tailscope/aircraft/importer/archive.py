@@ -1,0 +1,121 @@
+"""Streams records out of ReleasableAircraft.zip and rejects a damaged archive."""
+
+import io
+import zlib
+from collections.abc import Iterator
+from contextlib import contextmanager
+from datetime import date
+from operator import itemgetter
+from pathlib import Path, PurePosixPath
+from typing import TextIO
+from zipfile import BadZipFile, ZipFile, ZipInfo
+
+from rich.progress import Progress
+
+from tailscope.aircraft.importer.layouts import (
+    DEREGISTERED_LAYOUT,
+    ENGINE_LAYOUT,
+    MASTER_LAYOUT,
+    MODEL_LAYOUT,
+    FileLayout,
+)
+from tailscope.aircraft.importer.records import (
+    EngineRecord,
+    ModelRecord,
+    RegistrationRecord,
+    RegistryRecords,
+)
+from tailscope.datasets.importing import DataImportError
+
+PROGRESS_INTERVAL_ROWS = 10_000
+
+
+@contextmanager
+def open_archive(path: Path) -> Iterator[ZipFile]:
+    try:
+        with ZipFile(path) as archive:
+            yield archive
+    except (BadZipFile, EOFError, zlib.error) as error:
+        raise DataImportError(f"{path.name} is not a complete ZIP archive: {error}") from error
+
+
+def get_member(archive: ZipFile, file_name: str) -> ZipInfo:
+    # An archive that was unpacked and compressed again has its files in a directory.
+    for member in archive.infolist():
+        if PurePosixPath(member.filename).name.lower() == file_name.lower():
+            return member
+    raise DataImportError(f"The archive does not contain {file_name}.")
+
+
+def get_release_date(archive: ZipFile) -> date:
+    return date(*get_member(archive, MASTER_LAYOUT.file_name).date_time[:3])
+
+
+def validate_header(header: str, layout: FileLayout) -> None:
+    actual = [name.strip() for name in header.rstrip(", \n").split(",")]
+    expected = list(layout.widths_by_column)
+    if actual == expected:
+        return
+    missing = [name for name in expected if name not in actual]
+    if len(missing) == len(expected):
+        # The first line may be a record, whose owner's name must not reach a log.
+        raise DataImportError(f"{layout.file_name} does not start with its header line.")
+    unexpected = [name for name in actual if name not in expected]
+    difference = f"missing columns {missing}, unexpected columns {unexpected}"
+    raise DataImportError(
+        f"The header of {layout.file_name} has changed: "
+        f"{difference if missing or unexpected else 'its columns are in another order'}."
+    )
+
+
+def parse_rows(lines: TextIO, layout: FileLayout) -> Iterator[Iterator[str]]:
+    """Yield the selected fields of each line. Fields can contain commas, so lines are sliced."""
+    validate_header(lines.readline(), layout)
+    select_fields = itemgetter(*layout.list_slices())
+    expected_length = layout.line_length
+    for line_number, line in enumerate(lines, start=2):
+        actual_length = len(line.rstrip())
+        if actual_length == expected_length:
+            yield map(str.strip, select_fields(line))
+        elif actual_length > 0:
+            raise DataImportError(
+                f"Line {line_number} of {layout.file_name} has {actual_length} characters, "
+                f"expected {expected_length}. The file is truncated or its layout has changed."
+            )
+
+
+def read_rows(
+    archive: ZipFile, layout: FileLayout, progress: Progress, *, min_row_count: int = 0
+) -> Iterator[Iterator[str]]:
+    member = get_member(archive, layout.file_name)
+    task = progress.add_task(f"Reading {layout.file_name}", total=member.file_size)
+    row_count = 0
+    with io.TextIOWrapper(archive.open(member), encoding="utf-8-sig") as lines:
+        try:
+            for row_count, row in enumerate(parse_rows(lines, layout), start=1):
+                if row_count % PROGRESS_INTERVAL_ROWS == 0:
+                    progress.update(task, completed=row_count * layout.line_length)
+                yield row
+        except UnicodeDecodeError as error:
+            raise DataImportError(f"{layout.file_name} is not UTF-8: {error.reason}.") from error
+    if row_count < min_row_count:
+        raise DataImportError(
+            f"{layout.file_name} has {row_count:,} records, expected at least {min_row_count:,} "
+            "(see TAILSCOPE_REGISTRY_MIN_ROW_COUNT)."
+        )
+    progress.update(task, completed=member.file_size)
+
+
+def read_records(archive: ZipFile, progress: Progress, *, min_row_count: int) -> RegistryRecords:
+    """Return lazy records. A fault in a file is raised while its records are consumed."""
+    current_rows = read_rows(archive, MASTER_LAYOUT, progress, min_row_count=min_row_count)
+    # DEREG.txt is longer than MASTER.txt, but the FAA may purge old records from it.
+    deregistered_rows = read_rows(
+        archive, DEREGISTERED_LAYOUT, progress, min_row_count=min_row_count // 2
+    )
+    return RegistryRecords(
+        models=map(ModelRecord._make, read_rows(archive, MODEL_LAYOUT, progress)),
+        engines=map(EngineRecord._make, read_rows(archive, ENGINE_LAYOUT, progress)),
+        deregistered=map(RegistrationRecord._make, deregistered_rows),
+        current=map(RegistrationRecord._make, current_rows),
+    )

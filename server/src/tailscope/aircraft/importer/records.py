@@ -1,0 +1,52 @@
+"""The columns that are read from each file. Names and addresses of owners are not among them."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+from typing import NamedTuple
+
+
+class ModelRecord(NamedTuple):
+    code: str
+    make: str
+    model: str
+    aircraft_type: str
+    engine_type: str
+    builder_certification: str
+    engine_count: str
+    seat_count: str
+    weight_class: str
+    type_certificate_number: str = ""
+    type_certificate_holder: str = ""
+
+
+class EngineRecord(NamedTuple):
+    code: str
+    make: str
+    model: str
+    engine_type: str
+    horsepower: str
+    thrust_lb: str
+
+
+class RegistrationRecord(NamedTuple):
+    number: str
+    serial_number: str
+    model_code: str
+    engine_code: str
+    year: str
+    owner_type: str
+    airworthiness: str
+    kit_make: str
+    kit_model: str
+    last_action_date: str
+    status: str
+    # The expiration date in MASTER.txt and the cancellation date in DEREG.txt.
+    end_date: str
+
+
+@dataclass(frozen=True, kw_only=True)
+class RegistryRecords:
+    models: Iterable[ModelRecord]
+    engines: Iterable[EngineRecord]
+    deregistered: Iterable[RegistrationRecord]
+    current: Iterable[RegistrationRecord]
