@@ -4,6 +4,7 @@ import { useOnboardingState } from '@/db/onboarding';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 
 import { accountScreens } from './accountScreens';
+import { directiveScreens } from './directiveScreens';
 import { defaultHeaderOptions } from './headerOptions';
 import { ScreenLayout } from './ScreenLayout';
 import { Tabs } from './Tabs';
@@ -29,6 +30,7 @@ export const RootStack = createNativeStackNavigator({
       screens: {
         Tabs: { screen: Tabs, options: { headerShown: false, title: 'Tailscope' } },
         ...accountScreens,
+        ...directiveScreens,
       },
     },
   },

@@ -18,6 +18,7 @@ from tailscope.catalog.routes import router as catalog_router
 from tailscope.database import create_database_engine
 from tailscope.datasets.routes import router as datasets_router
 from tailscope.directives.research.routes import router as research_router
+from tailscope.directives.routes import router as directives_router
 from tailscope.entitlements.routes import router as entitlements_router
 from tailscope.errors import ApiError, ErrorBody, handle_exception
 from tailscope.health import router as health_router
@@ -39,6 +40,7 @@ ROUTERS = [
     aircraft_router,
     catalog_router,
     datasets_router,
+    directives_router,
     entitlements_router,
     health_router,
     research_router,

@@ -66,6 +66,10 @@ class Directive(Base):
         return self.kinds[0]
 
     @property
+    def product_name(self) -> str | None:
+        return self.title or ", ".join(self.makes) or None
+
+    @property
     def content_hash(self) -> str:
         content = f"{self.source_hash} {self.status} {self.superseded_by}"
         return sha256(content.encode()).hexdigest()[:CONTENT_HASH_LENGTH]

@@ -41,8 +41,11 @@ class SupersedureEntry(ApiModel):
     """Null if the FAA's data names the number but has no document for it."""
 
 
-class DirectiveDetail(DirectiveSummary):
-    title: str | None
+class DirectiveListItem(DirectiveSummary):
+    product_name: str | None
+
+
+class DirectiveContent(DirectiveListItem):
     issue_date: date | None
     docket: str | None
     makes: list[str]
@@ -50,6 +53,9 @@ class DirectiveDetail(DirectiveSummary):
     summary: str | None
     applicability: str | None
     full_text: str | None
+
+
+class DirectiveDetail(DirectiveContent):
     supersedure_chain: list[SupersedureEntry]
     """Predecessors, this directive and successors, oldest first. Empty if it stands alone."""
     dataset: DatasetStatus

@@ -1,0 +1,9 @@
+import { DirectiveDetailScreen } from '@/screens/directiveDetail/DirectiveDetailScreen';
+
+export const directiveScreens = {
+  DirectiveDetail: {
+    screen: DirectiveDetailScreen,
+    linking: 'directives/:directiveId',
+    options: { title: 'Directive' },
+  },
+};
