@@ -1,4 +1,9 @@
+import re
+
+from fastapi import Depends
+
 from tailscope.accounts.service import get_or_create_user
+from tailscope.entitlements.dependencies import CallerTier, require_paid_tier
 from tests.clock import FakeClock
 
 
@@ -13,3 +18,17 @@ def create_user(session, email="pilot@example.com", display_name=None):
 
 def build_receipt(tier, expires_at):
     return f"fake:{tier}:{int(expires_at.timestamp())}"
+
+
+def extract_code(mail_text):
+    return re.search(r"\b\d{6}\b", mail_text)[0]
+
+
+def add_paid_route(app):
+    """Add GET /paid, which returns the caller's tier."""
+
+    @app.get("/paid", dependencies=[Depends(require_paid_tier)])
+    def get_tier(tier: CallerTier):
+        return tier
+
+    return app
