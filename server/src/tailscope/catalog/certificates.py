@@ -1,12 +1,13 @@
 """The format of data/certificates: one file per type certificate."""
 
 from datetime import date
-from typing import Annotated
+from typing import Annotated, Self
 
-from pydantic import Field, PositiveFloat, PositiveInt
+from pydantic import Field, PositiveFloat, PositiveInt, model_validator
 
 from tailscope.catalog.schemas import (
     CatalogRecord,
+    ConditionalValue,
     EngineLimit,
     FuelCapacity,
     FuelGrade,
@@ -36,7 +37,16 @@ class Dimensions(SecondaryRecord):
     height_ft: PositiveFloat | None = None
 
 
-class TypicalFigures(SecondaryRecord):
+class PublishedFigures(SecondaryRecord):
+    """Figures that a sheet usually states. Each is used only where the sheet has none."""
+
+    engine: str | None = None
+    horsepower: PositiveInt | None = None
+    gross_weight_lb: PositiveInt | None = None
+    fuel_gal: PositiveFloat | None = None
+
+
+class TypicalFigures(SecondaryRecord, ConditionalValue):
     gross_weight_lb: PositiveInt
     """The certified takeoff weight of the version that these figures describe."""
     model_years: tuple[Year, Year] | None = None
@@ -54,27 +64,46 @@ class CatalogModel(CatalogRecord):
     model: str
     aliases: tuple[str, ...] = ()
     """Other designators under which the registry lists the model."""
-    sections: tuple[str, ...] = Field(min_length=1)
+    sections: tuple[str, ...] = ()
     """The parts of the sheet that state the certified values, such as "VIII" or "Note 4"."""
     eligible_serials: str | None = None
-    certification_basis: str
-    engine_limits: tuple[EngineLimit, ...] = Field(min_length=1)
-    weight_limits: tuple[WeightLimit, ...] = Field(min_length=1)
+    certification_basis: str | None = None
+    engine_limits: tuple[EngineLimit, ...] = ()
+    weight_limits: tuple[WeightLimit, ...] = ()
     fuel_kind: FuelKind = "avgas"
     fuel_grades: tuple[FuelGrade, ...] = ()
     fuel_capacities: tuple[FuelCapacity, ...] = ()
     notes: tuple[str, ...] = ()
+    published: PublishedFigures | None = None
     production: ProductionYears | None = None
     dimensions: Dimensions | None = None
     typical: tuple[TypicalFigures, ...] = ()
 
+    @property
+    def takeoff_weights(self) -> list[WeightLimit]:
+        return [limit for limit in self.weight_limits if limit.kind == "takeoff"]
 
-class TypeCertificate(CatalogRecord):
-    number: str
+
+class DataSheet(CatalogRecord):
     revision: int
     revision_date: date
     holder: str
+    later_revision: LaterRevision | None = None
+
+
+class TypeCertificate(CatalogRecord):
+    number: str
     makes: tuple[str, ...] = Field(min_length=1)
     """Every make under which the registry import lists these models."""
-    later_revision: LaterRevision | None = None
+    sheet: DataSheet | None = None
+    """Absent if the models have figures from secondary sources only."""
     models: tuple[CatalogModel, ...] = Field(min_length=1)
+
+    @model_validator(mode="after")
+    def validate_certified_values(self) -> Self:
+        for model in self.models:
+            for name in ("sections", "certification_basis", "engine_limits", "takeoff_weights"):
+                if bool(getattr(model, name)) != (self.sheet is not None):
+                    rule = "is required with" if self.sheet else "is not allowed without"
+                    raise ValueError(f"model {model.model}: {name} {rule} a [sheet]")
+        return self

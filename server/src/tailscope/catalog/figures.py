@@ -5,15 +5,22 @@ from typing import Any, TypeVar
 
 from pydantic.alias_generators import to_camel
 
-from tailscope.catalog.certificates import CatalogModel, TypicalFigures
+from tailscope.catalog.certificates import CatalogModel, SecondaryRecord, TypicalFigures
 from tailscope.catalog.loader import CatalogEntry
-from tailscope.catalog.schemas import AircraftFigures, CertifiedValue, FigureSource
+from tailscope.catalog.schemas import (
+    AircraftFigures,
+    ConditionalValue,
+    EngineLimit,
+    FigureSource,
+    SourceKind,
+)
 from tailscope.catalog.serials import includes_serial
 from tailscope.catalog.tables import HandbookTable
 
 TABLE_KIND_ORDER = ("takeoff", "climb", "cruise", "landing")
+TYPICAL_FIGURE_NAMES = {"cruise_kt", "stall_kt", "range_nm", "ceiling_ft", "empty_weight_lb"}
 
-Value = TypeVar("Value", bound=CertifiedValue)
+Value = TypeVar("Value", bound=ConditionalValue)
 # Values by field name of AircraftFigures.
 Fields = dict[str, Any]
 
@@ -32,13 +39,13 @@ def join_conditions(*conditions: str | None) -> str | None:
     return text[:1].upper() + text[1:] or None
 
 
-def describe_condition(value: CertifiedValue) -> str | None:
+def describe_condition(value: ConditionalValue) -> str | None:
     return join_conditions(value.condition, value.serials and f"serials {value.serials}")
 
 
 def select_certified_fields(model: CatalogModel, serial: str | None) -> Fields:
     engine = select_value(model.engine_limits, serial)
-    weight = select_value([item for item in model.weight_limits if item.kind == "takeoff"], serial)
+    weight = select_value(model.takeoff_weights, serial)
     fields: Fields = {
         "engine": engine.engine,
         "horsepower": engine.horsepower,
@@ -46,7 +53,6 @@ def select_certified_fields(model: CatalogModel, serial: str | None) -> Fields:
         "engine_condition": describe_condition(engine),
         "gross_weight_lb": weight.weight_lb,
         "gross_weight_condition": describe_condition(weight),
-        "fuel_kind": model.fuel_kind,
     }
     if model.fuel_capacities:
         fuel = select_value(model.fuel_capacities, serial)
@@ -65,12 +71,15 @@ def count_years_outside(typical: TypicalFigures, year: int | None) -> int:
     return max(first_year - year, year - last_year, 0)
 
 
-def select_typical(model: CatalogModel, gross_weight_lb: int, year: int | None) -> TypicalFigures:
-    """Prefer the version with the airframe's gross weight, then the nearest model years."""
-    return min(
+def select_typical(
+    model: CatalogModel, gross_weight_lb: int, *, serial: str | None, year: int | None
+) -> TypicalFigures:
+    """Select by serial, then by the airframe's gross weight, then by the nearest model years."""
+    candidates = sorted(
         model.typical,
         key=lambda item: (item.gross_weight_lb != gross_weight_lb, count_years_outside(item, year)),
     )
+    return select_value(candidates, serial)
 
 
 def describe_model_years(first_year: int, last_year: int) -> str:
@@ -78,14 +87,14 @@ def describe_model_years(first_year: int, last_year: int) -> str:
 
 
 def build_typical_fields(typical: TypicalFigures, gross_weight_lb: int) -> Fields:
-    fields = typical.model_dump(exclude={"source", "gross_weight_lb", "model_years"})
+    fields = typical.model_dump(include=TYPICAL_FIGURE_NAMES)
     version = None
     if typical.gross_weight_lb != gross_weight_lb:
         version = f"{typical.gross_weight_lb:,} lb version"
         # Another version's empty weight would give a wrong useful load.
         del fields["empty_weight_lb"]
     years = describe_model_years(*typical.model_years) if typical.model_years else None
-    return fields | {"typical_condition": join_conditions(years, version)}
+    return fields | {"typical_condition": join_conditions(typical.condition, years, version)}
 
 
 def build_production_fields(model: CatalogModel) -> Fields:
@@ -98,20 +107,26 @@ def build_production_fields(model: CatalogModel) -> Fields:
     }
 
 
+def is_primary_rating(limit: EngineLimit, model: CatalogModel) -> bool:
+    """Each engine's highest rating is listed first."""
+    first_limit = next(item for item in model.engine_limits if item.engine == limit.engine)
+    return limit.rating == first_limit.rating
+
+
+def find_common_horsepower(model: CatalogModel) -> int | None:
+    """Return the takeoff horsepower of the model's engines, or None if it differs between them."""
+    ratings_hp = {
+        limit.horsepower
+        for limit in model.engine_limits
+        if limit.horsepower and is_primary_rating(limit, model)
+    }
+    if not ratings_hp and model.published:
+        return model.published.horsepower
+    return ratings_hp.pop() if len(ratings_hp) == 1 else None
+
+
 def build_summary_fields(model: CatalogModel) -> Fields:
-    """A summary shows no condition, so it has horsepower only if every engine agrees."""
-    rating = model.engine_limits[0].rating
-    ratings_hp = {limit.horsepower for limit in model.engine_limits if limit.rating == rating}
-    horsepower = ratings_hp.pop() if len(ratings_hp) == 1 else None
-    return build_production_fields(model) | {"horsepower": horsepower}
-
-
-def list_figure_names(fields: Fields) -> list[str]:
-    return [
-        to_camel(name)
-        for name, value in fields.items()
-        if value is not None and not name.endswith(("_condition", "_basis", "_kind"))
-    ]
+    return build_production_fields(model) | {"horsepower": find_common_horsepower(model)}
 
 
 def list_tables(entry: CatalogEntry, serial: str | None) -> list[HandbookTable]:
@@ -124,35 +139,53 @@ def list_tables(entry: CatalogEntry, serial: str | None) -> list[HandbookTable]:
     return sorted(tables, key=lambda table: TABLE_KIND_ORDER.index(table.kind))
 
 
+def add_missing_fields(
+    figures: AircraftFigures, fields: Fields, kind: SourceKind, title: str
+) -> None:
+    """Set each field that `figures` lacks, and credit the source with those that are figures."""
+    for name, value in fields.items():
+        if value is None or name in figures.model_fields_set:
+            continue
+        setattr(figures, name, value)
+        if name.endswith(("_condition", "_basis")):
+            continue
+        source = next((source for source in figures.sources if source.title == title), None)
+        if source is None:
+            source = FigureSource(kind=kind, title=title, figures=[])
+            figures.sources.append(source)
+        source.figures.append(to_camel(name))
+
+
 def build_figures(
     entry: CatalogEntry, source_titles: Mapping[str, str], *, serial: str | None, year: int | None
 ) -> AircraftFigures:
-    certificate, model = entry.certificate, entry.model
-    fields = select_certified_fields(model, serial)
-    title = (
-        f"FAA type certificate data sheet {certificate.number}, "
-        f"revision {certificate.revision} ({certificate.revision_date.year})"
-    )
-    sources = [
-        FigureSource(kind="type_certificate", title=title, figures=list_figure_names(fields))
-    ]
-
-    fields_by_source: dict[str, Fields] = {source: {} for source in source_titles}
-    if model.typical:
-        typical = select_typical(model, fields["gross_weight_lb"], year)
-        fields_by_source[typical.source] |= build_typical_fields(typical, fields["gross_weight_lb"])
-    if model.dimensions:
-        fields_by_source[model.dimensions.source] |= model.dimensions.model_dump(exclude={"source"})
-    if model.production:
-        fields_by_source[model.production.source] |= build_production_fields(model)
-    for source, source_fields in fields_by_source.items():
-        if names := list_figure_names(source_fields):
-            sources.append(FigureSource(kind="typical", title=source_titles[source], figures=names))
-            fields |= source_fields
-
-    return AircraftFigures(
-        **fields,
-        tcds_id=certificate.number,
+    """Merge the sources in order of precedence, starting with the data sheet."""
+    model, sheet = entry.model, entry.certificate.sheet
+    figures = AircraftFigures(
+        fuel_kind=model.fuel_kind,
         has_performance_tables=bool(list_tables(entry, serial)),
-        sources=sources,
+        sources=[],
     )
+
+    def add_secondary_fields(record: SecondaryRecord, fields: Fields) -> None:
+        add_missing_fields(figures, fields, "typical", source_titles[record.source])
+
+    if sheet:
+        figures.tcds_id = entry.certificate.number
+        title = (
+            f"FAA type certificate data sheet {figures.tcds_id}, "
+            f"revision {sheet.revision} ({sheet.revision_date.year})"
+        )
+        add_missing_fields(
+            figures, select_certified_fields(model, serial), "type_certificate", title
+        )
+    for record in filter(None, (model.published, model.dimensions)):
+        add_secondary_fields(record, record.model_dump(exclude={"source"}))
+    if model.typical and figures.gross_weight_lb:
+        typical = select_typical(model, figures.gross_weight_lb, serial=serial, year=year)
+        add_secondary_fields(typical, build_typical_fields(typical, figures.gross_weight_lb))
+    if model.production:
+        add_secondary_fields(model.production, build_production_fields(model))
+    if figures.fuel_gal and figures.fuel_basis is None:
+        figures.fuel_basis = "unspecified"
+    return figures

@@ -67,7 +67,7 @@ def attach_tables(entries: list[CatalogEntry], tables: list[HandbookTable]) -> N
 
 
 def validate_sources(model: CatalogModel, source_titles: dict[str, str]) -> None:
-    for record in (model.production, model.dimensions, *model.typical):
+    for record in (model.published, model.production, model.dimensions, *model.typical):
         if record and record.source not in source_titles:
             raise CatalogError(f"model {model.model}: sources.toml has no key {record.source!r}")
 

@@ -10,6 +10,7 @@ from tailscope.schemas import ApiModel
 
 SerialList = Annotated[str, Field(pattern=SERIAL_LIST_PATTERN)]
 FuelKind = Literal["avgas", "jet"]
+SourceKind = Literal["type_certificate", "typical"]
 TableKind = Literal["takeoff", "landing", "climb", "cruise"]
 AxisName = Literal["weight_lb", "pressure_altitude_ft", "rpm", "temperature_c", "isa_deviation_c"]
 
@@ -20,14 +21,14 @@ class CatalogRecord(ApiModel):
     model_config = ConfigDict(extra="forbid", frozen=True)
 
 
-class CertifiedValue(CatalogRecord):
+class ConditionalValue(CatalogRecord):
     condition: str | None = None
     """The category, configuration or equipment for which the value holds."""
     serials: SerialList | None = None
     """The serial numbers for which the value holds, such as "2220, 2339 and up". Null for all."""
 
 
-class EngineLimit(CertifiedValue):
+class EngineLimit(ConditionalValue):
     """One rating of one engine. Power and thrust are per engine."""
 
     engine: str
@@ -38,17 +39,17 @@ class EngineLimit(CertifiedValue):
     manifold_pressure_in_hg: PositiveFloat | None = None
 
 
-class WeightLimit(CertifiedValue):
+class WeightLimit(ConditionalValue):
     kind: Literal["takeoff", "landing", "ramp", "zero_fuel"] = "takeoff"
     weight_lb: PositiveInt
 
 
-class FuelGrade(CertifiedValue):
+class FuelGrade(ConditionalValue):
     grade: str
     """For aviation gasoline, the minimum grade."""
 
 
-class FuelCapacity(CertifiedValue):
+class FuelCapacity(ConditionalValue):
     """US gallons, summed over the tanks. At least one of the three figures is present."""
 
     usable_gal: PositiveFloat | None = None
@@ -86,7 +87,7 @@ class TypeData(ApiModel):
 
 
 class FigureSource(ApiModel):
-    kind: Literal["type_certificate", "typical"]
+    kind: SourceKind
     """`typical` marks typical published figures from a secondary source."""
     title: str
     figures: list[str]
@@ -100,7 +101,7 @@ class SummaryFigures(ApiModel):
     year_basis: Literal["production", "registered_fleet"] = "registered_fleet"
     """Without production years, the years are those in which the registered fleet was built."""
     horsepower: int | None = None
-    """Per engine, at takeoff. Null in a summary if it differs between airframes."""
+    """Per engine, at takeoff. Null in a summary if it differs between approved engines."""
 
 
 class AircraftFigures(SummaryFigures):

@@ -40,17 +40,13 @@ def get_detail_fields(aircraft: Aircraft) -> Fields:
 
 def get_type_data(aircraft: Aircraft) -> TypeData:
     entry = find_entry(aircraft)
-    if entry is None:
+    if entry is None or entry.certificate.sheet is None:
         raise NotFoundError("We have no type certificate data for this aircraft.")
-    certificate = entry.certificate
     return TypeData(
         **entry.model.model_dump(include=set(TypeData.model_fields)),
+        **entry.certificate.sheet.model_dump(),
         make=aircraft.model.make,
-        tcds_id=certificate.number,
-        holder=certificate.holder,
-        revision=certificate.revision,
-        revision_date=certificate.revision_date,
-        later_revision=certificate.later_revision,
+        tcds_id=entry.certificate.number,
         current_revision_url=CURRENT_SHEETS_URL,
     )
 
