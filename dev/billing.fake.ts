@@ -5,7 +5,8 @@ import type { SecureStorage } from '@/core/services/secureStorage';
 
 type Subscription = Omit<StoreEntitlement, 'receipt'> & { planId: PlanId };
 
-export type StoreMode = 'working' | 'userCancels' | 'paymentFails' | 'unresponsive' | 'unavailable';
+export type StoreMode =
+  'working' | 'userCancels' | 'paymentFails' | 'unresponsive' | 'noPlans' | 'unavailable';
 
 export type StoreAccount = {
   mode: StoreMode;
@@ -86,7 +87,9 @@ export function createFakeBilling(storage: SecureStorage): FakeBilling {
 
   return {
     getPlans: async (): Promise<Plan[]> => {
-      const trialDays = connectToStore().hasUsedTrial ? null : TRIAL_DAYS;
+      const { mode, hasUsedTrial } = connectToStore();
+      if (mode === 'noPlans') return [];
+      const trialDays = hasUsedTrial ? null : TRIAL_DAYS;
       return [
         { id: 'yearly', price: 79.99, currencyCode: 'USD', trialDays },
         { id: 'monthly', price: 9.99, currencyCode: 'USD', trialDays },

@@ -1,9 +1,9 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 
-import { App } from '../App';
+import { DevelopmentApp } from './DevelopmentApp';
 import { createDevelopmentServices } from './services';
 
 const services = createDevelopmentServices();
 
-registerRootComponent(() => createElement(App, { services }));
+registerRootComponent(() => createElement(DevelopmentApp, { services }));

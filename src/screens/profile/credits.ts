@@ -22,8 +22,7 @@ export const credits = [
   },
   {
     title: 'Traffic',
-    subtitle:
-      'By default, adsb.lol and its volunteer receivers, under the Open Database License (ODbL) 1.0.',
+    subtitle: 'By default, adsb.lol contributors, under the Open Database License (ODbL) 1.0.',
   },
   { title: 'Airports', subtitle: 'The airportsdata package, under the MIT License.' },
   {
