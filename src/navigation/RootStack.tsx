@@ -6,6 +6,7 @@ import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 import { accountScreens } from './accountScreens';
 import { directiveScreens } from './directiveScreens';
 import { defaultHeaderOptions } from './headerOptions';
+import { scanScreens } from './scanScreens';
 import { ScreenLayout } from './ScreenLayout';
 import { Tabs } from './Tabs';
 
@@ -29,6 +30,7 @@ export const RootStack = createNativeStackNavigator({
       if: useIsOnboarded,
       screens: {
         Tabs: { screen: Tabs, options: { headerShown: false, title: 'Tailscope' } },
+        ...scanScreens,
         ...accountScreens,
         ...directiveScreens,
       },
