@@ -1,10 +1,46 @@
 """The SQLite FTS5 index over the directives' subjects, products and texts."""
 
+import json
+import re
+
 from sqlalchemy import text
 from sqlalchemy.orm import Session
+
+# A shorter prefix matches so many words that it is slow and selects nothing useful.
+MIN_PREFIX_LENGTH = 3
+
+TOKEN_PATTERN = re.compile(r"[^\W_]+")
+# Removed so that "switches" finds "switch" and "cracking" finds "cracks".
+INFLECTION_PATTERN = re.compile(r"(?<=[a-z]{4})(?:ies|ing|es|ed|y)$|(?<=[a-z]{2}[a-rt-z])s$")
+
+# One JSON value, because a common word matches 15,000 rows.
+MATCH_QUERY = text(
+    "SELECT json_group_array(rowid) FROM reference.directive_keywords "
+    "WHERE directive_keywords MATCH :expression"
+)
 
 
 def rebuild_keyword_index(session: Session) -> None:
     session.execute(
         text("INSERT INTO reference.directive_keywords (directive_keywords) VALUES ('rebuild')")
     )
+
+
+def build_phrase(word: str) -> str:
+    """Return an FTS5 phrase, or "" if `word` is only punctuation. "O-320" gives '"o 320"*'."""
+    tokens = TOKEN_PATTERN.findall(word.lower())
+    if not tokens:
+        return ""
+    if len(tokens[-1]) < MIN_PREFIX_LENGTH:
+        return f'"{" ".join(tokens)}"'
+    return f'"{INFLECTION_PATTERN.sub("", " ".join(tokens))}"*'
+
+
+def find_row_ids(session: Session, keywords: str, *, is_subject_only: bool = False) -> set[int]:
+    """Return the `row_id` of each directive that contains every word of `keywords`."""
+    expression = " ".join(dict.fromkeys(filter(None, map(build_phrase, keywords.split()))))
+    if not expression:
+        return set()
+    if is_subject_only:
+        expression = f"subject: ({expression})"
+    return set(json.loads(session.scalars(MATCH_QUERY, {"expression": expression}).one()))

@@ -1,7 +1,7 @@
 from datetime import date
 from typing import Annotated, Literal
 
-from pydantic import Field
+from pydantic import Field, StringConstraints
 
 from tailscope.datasets.schemas import DatasetStatus
 from tailscope.directives.models import DirectiveKind, DirectiveStatus
@@ -9,7 +9,14 @@ from tailscope.schemas import ApiModel
 
 MAX_ID_LENGTH = 100
 MAX_LOOKUP_ID_COUNT = 2000
+MAX_SEARCH_TEXT_LENGTH = 100
+DEFAULT_PAGE_SIZE = 50
+MAX_PAGE_SIZE = 200
+MAX_OFFSET = 1_000_000
 
+SearchText = Annotated[
+    str, StringConstraints(strip_whitespace=True, max_length=MAX_SEARCH_TEXT_LENGTH)
+]
 SerialMatch = Literal["all_serials", "in_range", "out_of_range", "unknown"]
 
 
@@ -58,6 +65,36 @@ class DirectiveContent(DirectiveListItem):
 class DirectiveDetail(DirectiveContent):
     supersedure_chain: list[SupersedureEntry]
     """Predecessors, this directive and successors, oldest first. Empty if it stands alone."""
+    dataset: DatasetStatus
+
+
+class DirectiveSearch(ApiModel):
+    kind: DirectiveKind = "aircraft"
+    make: SearchText = ""
+    model: SearchText = ""
+    status: Literal["current", "historical"] = "current"
+    """`historical` adds superseded and rescinded directives to the current ones."""
+    q: SearchText = ""
+    """A directive number or keywords."""
+    offset: Annotated[int, Field(ge=0, le=MAX_OFFSET)] = 0
+    limit: Annotated[int, Field(ge=1, le=MAX_PAGE_SIZE)] = DEFAULT_PAGE_SIZE
+
+
+class KindCount(ApiModel):
+    kind: DirectiveKind
+    count: int
+
+
+class DirectivePage(ApiModel):
+    items: list[DirectiveListItem]
+    total_count: int
+    next_offset: int | None
+    locked_count: int
+    """Further results that the same search gives in the paid tier."""
+    historical_count: int
+    """Further results with `status=historical`."""
+    other_kinds: list[KindCount]
+    """The results of a keyword search under each other `kind`."""
     dataset: DatasetStatus
 
 

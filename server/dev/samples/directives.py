@@ -1,0 +1,64 @@
+"""Real directives for the sample aircraft and their engines, propellers and appliances.
+
+Numbers, dates, amendments, links and relations are the FAA's. Subjects, summaries and applicability
+are model-written paraphrases, and the model lists are cut down to the sample products.
+"""
+
+import tomllib
+from datetime import date
+from hashlib import sha256
+from pathlib import Path
+from typing import Any
+
+from sqlalchemy.orm import Session
+
+from tailscope.clock import get_system_time
+from tailscope.datasets.models import Dataset
+from tailscope.datasets.service import record_import
+from tailscope.directives.importer import rebuild_derived_data
+from tailscope.directives.models import Directive
+from tailscope.directives.numbers import get_sort_key
+from tailscope.settings import Settings
+
+DATA_DIRECTORY = Path(__file__).parent / "directive_data"
+SOURCE_DATE = date(2026, 8, 30)
+
+DEFAULT_COLUMNS: dict[str, Any] = {
+    "is_emergency": False,
+    "is_recurring": False,
+    "is_final_rule": True,
+    "is_historical": False,
+    "is_rescission_notice": False,
+    "predecessor_numbers": [],
+    "successor_numbers": [],
+    "product_subtypes": [],
+}
+
+
+def build_directive(columns: dict[str, Any]) -> Directive:
+    return Directive(
+        id=f"sample-{columns['number'].replace(' ', '-')}",
+        sort_key=get_sort_key(columns["number"]),
+        source_hash=sha256(repr(columns).encode()).hexdigest(),
+        **DEFAULT_COLUMNS | columns,
+    )
+
+
+def load_sample_directives(session: Session, _settings: Settings) -> None:
+    if session.get(Dataset, "directives"):
+        return
+    directives = [
+        build_directive(columns)
+        for path in sorted(DATA_DIRECTORY.glob("*.toml"))
+        for columns in tomllib.loads(path.read_text(encoding="utf-8"))["directives"]
+    ]
+    session.add_all(directives)
+    rebuild_derived_data(session)
+    record_import(
+        session,
+        "directives",
+        source_date=SOURCE_DATE,
+        row_count=len(directives),
+        now=get_system_time(),
+        is_sample=True,
+    )

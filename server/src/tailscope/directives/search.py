@@ -1,0 +1,128 @@
+"""Searches directives by product, number and keyword."""
+
+import re
+from collections import Counter
+from collections.abc import Sequence
+from datetime import datetime
+from typing import NamedTuple
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from tailscope.datasets.cache import DatasetCache
+from tailscope.datasets.service import get_dataset_status
+from tailscope.directives.keyword_index import find_row_ids
+from tailscope.directives.matching.search import find_directive_ids
+from tailscope.directives.models import Directive, DirectiveKind, DirectiveStatus
+from tailscope.directives.numbers import parse_number, replace_dashes
+from tailscope.directives.schemas import (
+    DirectiveListItem,
+    DirectivePage,
+    DirectiveSearch,
+    KindCount,
+)
+from tailscope.directives.service import is_in_free_tier, load_directives
+
+# A number that is still being typed, such as "AD 2011-1".
+NUMBER_START_PATTERN = re.compile(r"(?:AD ?)?((?:\d\d){1,2}-[\d-]*)", re.IGNORECASE)
+
+
+class SearchEntry(NamedTuple):
+    row_id: int
+    id: str
+    number: str
+    sort_key: str
+    kinds: list[DirectiveKind]
+    status: DirectiveStatus
+
+
+def load_entries(session: Session) -> list[SearchEntry]:
+    """Return every directive, newest first."""
+    columns = [getattr(Directive, name) for name in SearchEntry._fields]
+    rows = session.execute(
+        select(*columns).order_by(Directive.sort_key.desc(), Directive.status, Directive.id)
+    )
+    return [SearchEntry(*row) for row in rows]
+
+
+entry_cache = DatasetCache("directives", load_entries)
+
+
+def filter_by_number(entries: Sequence[SearchEntry], text: str) -> list[SearchEntry]:
+    """Return every revision of the number, because a logbook often omits the revision."""
+    number = parse_number(text)
+    if number is None:
+        return []
+    base_sort_key = number.base_sort_key
+    return [entry for entry in entries if entry.sort_key.startswith(base_sort_key)]
+
+
+def filter_by_text(session: Session, entries: list[SearchEntry], text: str) -> list[SearchEntry]:
+    """Return the matches, with those in the number or subject first."""
+    row_ids = find_row_ids(session, text)
+    best_row_ids = find_row_ids(session, text, is_subject_only=True)
+    if match := NUMBER_START_PATTERN.fullmatch(replace_dashes(text)):
+        best_row_ids |= {entry.row_id for entry in entries if entry.number.startswith(match[1])}
+    other_row_ids = row_ids - best_row_ids
+    return [entry for entry in entries if entry.row_id in best_row_ids] + [
+        entry for entry in entries if entry.row_id in other_row_ids
+    ]
+
+
+def find_entries(
+    session: Session, entries: list[SearchEntry], search: DirectiveSearch
+) -> tuple[list[SearchEntry], list[SearchEntry]]:
+    """Return the matches of every status, and the keyword's matches that are of another kind."""
+    if search.q:
+        entries = filter_by_text(session, entries, search.q)
+    if search.make or search.model:
+        ids = find_directive_ids(session, kind=search.kind, make=search.make, model=search.model)
+        return [entry for entry in entries if entry.id in ids], []
+    other_entries = (
+        [entry for entry in entries if search.kind not in entry.kinds] if search.q else []
+    )
+    return [entry for entry in entries if search.kind in entry.kinds], other_entries
+
+
+def filter_by_status(entries: list[SearchEntry], search: DirectiveSearch) -> list[SearchEntry]:
+    if search.status == "historical":
+        return entries
+    return [entry for entry in entries if entry.status == "current"]
+
+
+def search_directives(
+    session: Session, search: DirectiveSearch, *, is_paid: bool, now: datetime
+) -> DirectivePage:
+    all_entries = entry_cache.get_value(session)
+    historical_count = 0
+    other_entries: list[SearchEntry] = []
+    # A whole number identifies its directive, so the other fields do not apply to it.
+    entries = filter_by_number(all_entries, search.q)
+    if not entries:
+        entries_of_any_status, other_entries = find_entries(session, all_entries, search)
+        entries = filter_by_status(entries_of_any_status, search)
+        historical_count = len(entries_of_any_status) - len(entries)
+
+    allowed_ids = [
+        entry.id for entry in entries if is_paid or is_in_free_tier(entry.kinds[0], entry.status)
+    ]
+    end_offset = search.offset + search.limit
+    page_ids = allowed_ids[search.offset : end_offset]
+    directives = load_directives(session, page_ids)
+    kind_counts = Counter(entry.kinds[0] for entry in filter_by_status(other_entries, search))
+    return DirectivePage(
+        # An import can commit between the two reads.
+        items=[
+            DirectiveListItem.model_validate(directives[directive_id])
+            for directive_id in page_ids
+            if directive_id in directives
+        ],
+        total_count=len(allowed_ids),
+        next_offset=end_offset if end_offset < len(allowed_ids) else None,
+        locked_count=len(entries) - len(allowed_ids),
+        historical_count=historical_count,
+        other_kinds=[
+            KindCount(kind=kind, count=count) for kind, count in kind_counts.most_common()
+        ],
+        dataset=get_dataset_status(session, "directives", now=now),
+    )
