@@ -4,6 +4,7 @@ import { useOnboardingState } from '@/db/onboarding';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 
 import { accountScreens } from './accountScreens';
+import { aircraftScreens } from './aircraftScreens';
 import { directiveScreens } from './directiveScreens';
 import { defaultHeaderOptions } from './headerOptions';
 import { scanScreens } from './scanScreens';
@@ -32,6 +33,7 @@ export const RootStack = createNativeStackNavigator({
         Tabs: { screen: Tabs, options: { headerShown: false, title: 'Tailscope' } },
         ...scanScreens,
         ...accountScreens,
+        ...aircraftScreens,
         ...directiveScreens,
       },
     },
