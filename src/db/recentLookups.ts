@@ -1,8 +1,9 @@
 import { useEffect } from 'react';
 import { z } from 'zod';
 
+import { configurationSchema } from '@/core/aircraft/configuration';
 import { formatAircraftName, formatModelTitle } from '@/core/aircraft/format';
-import { ModelSummaryConfiguration, type AircraftDetail } from '@/core/api/generated';
+import type { AircraftDetail } from '@/core/api/generated';
 
 import { useRecord, useUpdateRecord } from './recordHooks';
 import { createRecordStore } from './recordStore';
@@ -14,7 +15,7 @@ const lookupSchema = z.object({
   aircraftId: z.string(),
   tailNumber: z.string().nullable(),
   name: z.string(),
-  configuration: z.enum(ModelSummaryConfiguration).catch('unknown'),
+  configuration: configurationSchema,
 });
 
 export type RecentLookup = z.infer<typeof lookupSchema>;

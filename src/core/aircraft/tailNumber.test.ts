@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import cases from '../../../test/fixtures/tailNumbers.json';
+import cases from '@test/fixtures/tailNumbers.json';
 import { isValidTailNumber, normalizeTailNumber, parseTailNumber } from './tailNumber';
 
 // The server's tests run the same cases.
