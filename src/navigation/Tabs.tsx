@@ -4,6 +4,7 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 
+import { DirectivesScreen } from '@/screens/directives/DirectivesScreen';
 import { SearchScreen } from '@/screens/search/SearchScreen';
 import type { IconName } from '@/ui/Icon';
 import { colorsByScheme, type Scheme } from '@/ui/theme';
@@ -34,5 +35,10 @@ export const Tabs = createBottomTabNavigator({
   }),
   screens: {
     Search: { screen: SearchScreen, linking: 'search', options: getIconOptions('magnify') },
+    Directives: {
+      screen: DirectivesScreen,
+      linking: 'directives',
+      options: getIconOptions('file-document-outline'),
+    },
   },
 });

@@ -1,0 +1,93 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { DatasetNotice } from '@/components/DatasetNotice';
+import { DirectiveFooter } from '@/components/DirectiveFooter';
+import { DirectiveRow } from '@/components/DirectiveRow';
+import { QueryPlaceholder, QueryState } from '@/components/QueryState';
+import type { DirectiveListItem } from '@/core/api/generated';
+import { describeDataset } from '@/core/datasets';
+import { useDirectiveSearchQuery, type DirectiveSearchQuery } from '@/core/directives/queries';
+import { CardListItem } from '@/ui/Card';
+import { PullToRefresh } from '@/ui/PullToRefresh';
+import { ListSkeleton } from '@/ui/Skeleton';
+import { Column } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme';
+import { TabScreen } from '@/components/TabScreen';
+
+import { ResultsHeader } from './ResultsHeader';
+import { SearchForm } from './SearchForm';
+import { useDirectiveSearch } from './useDirectiveSearch';
+
+/** Shows why a further page is missing, so that a partial list never looks complete. */
+function NextPageState({ query }: { query: DirectiveSearchQuery }): ReactNode {
+  if (!query.hasNextPage) return null;
+  return (
+    <Column style={styles.nextPage}>
+      <QueryPlaceholder
+        query={{ data: undefined, error: query.error, refetch: query.fetchNextPage }}
+        skeleton={<ListSkeleton rowCount={2} />}
+      />
+    </Column>
+  );
+}
+
+export function DirectivesScreen(): ReactNode {
+  const state = useDirectiveSearch();
+  const query = useDirectiveSearchQuery(state.search);
+  const directives = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const firstPage = query.data?.pages[0];
+  const list = useRef<FlashListRef<DirectiveListItem>>(null);
+  useScrollToTop(list);
+
+  return (
+    <TabScreen title="Directives">
+      <FlashList
+        ref={list}
+        data={directives}
+        keyExtractor={(directive) => directive.id}
+        renderItem={({ item, index }) => (
+          <CardListItem isFirst={index === 0} isLast={index === directives.length - 1}>
+            <DirectiveRow directive={item} caption={item.productName} />
+          </CardListItem>
+        )}
+        ListHeaderComponent={
+          <Column gap="md">
+            <SearchForm {...state} />
+            <QueryState query={query} skeleton={<ListSkeleton />} />
+            {firstPage && <DatasetNotice dataset={firstPage.dataset} />}
+            {firstPage && <ResultsHeader page={firstPage} {...state} />}
+          </Column>
+        }
+        ListFooterComponent={<NextPageState query={query} />}
+        onEndReached={() => {
+          if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+        }}
+        onEndReachedThreshold={2}
+        // A new search must not keep a row of the previous one in view.
+        maintainVisibleContentPosition={{ disabled: true }}
+        refreshControl={<PullToRefresh onRefresh={query.refetch} />}
+        automaticallyAdjustKeyboardInsets
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+      <Column padding="xs">
+        {firstPage && (
+          <Text variant="footnote" color="textSecondary" align="center">
+            {describeDataset(firstPage.dataset)}
+          </Text>
+        )}
+        <DirectiveFooter />
+      </Column>
+    </TabScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.lg },
+  nextPage: { paddingTop: spacing.md },
+});
