@@ -8,12 +8,14 @@ from tailscope.database import create_database_engine
 from tailscope.settings import Settings
 
 from .directives import load_sample_directives
+from .listings import load_sample_listings
 from .registry import load_sample_registry
 
 # In dependency order.
 SAMPLE_LOADERS: list[Callable[[Session, Settings], None]] = [
     load_sample_registry,
     load_sample_directives,
+    load_sample_listings,
 ]
 
 

@@ -22,6 +22,7 @@ from tailscope.directives.routes import router as directives_router
 from tailscope.entitlements.routes import router as entitlements_router
 from tailscope.errors import ApiError, ErrorBody, handle_exception
 from tailscope.health import router as health_router
+from tailscope.listings.routes import router as listings_router
 from tailscope.logs import RequestLogMiddleware
 from tailscope.rate_limits import RateLimiter
 from tailscope.scan.queue import ScanQueue
@@ -43,6 +44,7 @@ ROUTERS = [
     directives_router,
     entitlements_router,
     health_router,
+    listings_router,
     research_router,
     scan_router,
     traffic_router,

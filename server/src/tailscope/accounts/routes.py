@@ -20,6 +20,7 @@ from tailscope.dependencies import (
     CurrentTime,
     DatabaseSession,
 )
+from tailscope.listings.service import delete_seller_photos
 from tailscope.rate_limits import RateLimit
 
 router = APIRouter(tags=["accounts"])
@@ -100,5 +101,6 @@ async def update_account(body: AccountUpdate, user: CurrentUser) -> Account:
 
 
 @router.delete("/me", status_code=HTTPStatus.NO_CONTENT)
-def delete_account(user: CurrentUser, session: DatabaseSession) -> None:
+def delete_account(user: CurrentUser, session: DatabaseSession, settings: AppSettings) -> None:
+    delete_seller_photos(session, settings, user)
     service.delete_account(session, user)

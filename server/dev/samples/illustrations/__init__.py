@@ -1,0 +1,1 @@
+"""Side-view illustrations that serve as the photos of the sample listings."""

@@ -1,0 +1,105 @@
+"""Relates the make, model and tail number that a seller typed to the registry."""
+
+from dataclasses import dataclass
+from datetime import datetime
+
+from sqlalchemy.orm import Session
+
+from tailscope.aircraft.identifiers import normalize_designator
+from tailscope.aircraft.models import AircraftModel, Registration
+from tailscope.aircraft.naming.makes import find_listed_make
+from tailscope.aircraft.responses import summarize_registration
+from tailscope.aircraft.search.service import resolve_model
+from tailscope.datasets.service import get_dataset_status
+from tailscope.listings.models import Listing
+from tailscope.listings.schemas import RegistryCheck, RegistryField
+
+
+@dataclass(frozen=True, kw_only=True)
+class ModelIdentity:
+    """The columns of Listing that describe its model."""
+
+    make: str
+    model: str
+    make_key: str
+    model_key: str
+    marketing_name: str | None = None
+    model_id: str | None = None
+    family: str | None = None
+    family_key: str | None = None
+
+
+def get_make_key(make: str) -> str:
+    """Return one key for all known spellings of `make`, such as "Beech" and "Beechcraft"."""
+    return normalize_designator(find_listed_make(make.upper()) or make)
+
+
+def get_family_name(make: str, family: str) -> str:
+    """Return `family` without its make: "172" for "Cessna 172"."""
+    return family.removeprefix(make).strip()
+
+
+def get_family_key(model: AircraftModel) -> str | None:
+    return normalize_designator(get_family_name(model.make, model.family)) if model.family else None
+
+
+def find_model(
+    session: Session, make: str, model: str, tail_number: str | None
+) -> AircraftModel | None:
+    registration = session.get(Registration, tail_number) if tail_number else None
+    if registration and get_make_key(make) == get_make_key(registration.model.make):
+        # "172" and "Skyhawk" name many variants, and the registration says which one this is.
+        accepted_keys = {
+            normalize_designator(registration.model.model),
+            normalize_designator(registration.model.marketing_name or ""),
+            get_family_key(registration.model),
+        }
+        if normalize_designator(model) in accepted_keys - {""}:
+            return registration.model
+    return resolve_model(session, make, model)
+
+
+def identify_model(
+    session: Session, make: str, model: str, tail_number: str | None
+) -> ModelIdentity:
+    resolved_model = find_model(session, make, model, tail_number)
+    if resolved_model is None:
+        return ModelIdentity(
+            make=make,
+            model=model,
+            make_key=get_make_key(make),
+            model_key=normalize_designator(model),
+        )
+    model_key = normalize_designator(resolved_model.model)
+    # Text that says more than the designator, such as "SR22-G3 GTS", is kept as typed.
+    is_designator = normalize_designator(model) == model_key
+    return ModelIdentity(
+        make=resolved_model.make,
+        model=resolved_model.model if is_designator else model,
+        make_key=get_make_key(resolved_model.make),
+        model_key=model_key,
+        marketing_name=resolved_model.marketing_name if is_designator else None,
+        model_id=resolved_model.id,
+        family=resolved_model.family,
+        family_key=get_family_key(resolved_model),
+    )
+
+
+def check_registry(session: Session, listing: Listing, *, now: datetime) -> RegistryCheck | None:
+    dataset = get_dataset_status(session, "registry", now=now)
+    if listing.tail_number is None or dataset.state == "not_loaded":
+        return None
+    registration = session.get(Registration, listing.tail_number)
+    if registration is None:
+        return RegistryCheck(registration=None, mismatched_fields=[], dataset=dataset)
+    mismatched_fields: list[RegistryField] = []
+    # Resolved again, because the registry may have been imported after the listing was saved.
+    if find_model(session, listing.make, listing.model, listing.tail_number) != registration.model:
+        mismatched_fields.append("model")
+    if registration.year not in (None, listing.year):
+        mismatched_fields.append("year")
+    return RegistryCheck(
+        registration=summarize_registration(registration, today=now.date()),
+        mismatched_fields=mismatched_fields,
+        dataset=dataset,
+    )
