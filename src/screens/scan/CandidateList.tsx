@@ -32,7 +32,7 @@ export function CandidateList({ result, onEdit }: CandidateListProps): ReactNode
         tone="neutral"
         icon="image-search-outline"
         title={title}
-        message="Get closer and face the side of the aircraft. Only US numbers, which start with N, can be read."
+        message="Get closer and face the side of the aircraft. Only US N-numbers can be read."
       />
     );
   }

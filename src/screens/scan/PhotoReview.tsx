@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/ui/Button';
 import { BottomBar } from '@/ui/Screen';
@@ -23,11 +23,18 @@ export function PhotoReview({ photoUri, onRetake, onEdit }: PhotoReviewProps): R
     <View style={styles.screen}>
       <ScanBackdrop>
         <Image
+          aria-hidden
+          source={photoUri}
+          blurRadius={24}
+          cachePolicy="none"
+          style={styles.letterbox}
+        />
+        <Image
           alt="Your photo"
           source={photoUri}
           contentFit="contain"
           cachePolicy="none"
-          style={styles.photo}
+          style={StyleSheet.absoluteFill}
         />
       </ScanBackdrop>
       <View style={styles.panel}>
@@ -53,7 +60,15 @@ export function PhotoReview({ photoUri, onRetake, onEdit }: PhotoReviewProps): R
 
 const useStyles = createStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colorsByScheme.dark.background },
-  photo: { flex: 1, marginBottom: spacing.md },
+  // Extends below the panel's rounded corners.
+  letterbox: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    left: 0,
+    bottom: -spacing.xl,
+    opacity: 0.45,
+  },
   panel: {
     maxHeight: '66%',
     overflow: 'hidden',
