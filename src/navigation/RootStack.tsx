@@ -7,6 +7,7 @@ import { accountScreens } from './accountScreens';
 import { aircraftScreens } from './aircraftScreens';
 import { directiveScreens } from './directiveScreens';
 import { defaultHeaderOptions } from './headerOptions';
+import { listingScreens } from './listingScreens';
 import { scanScreens } from './scanScreens';
 import { ScreenLayout } from './ScreenLayout';
 import { Tabs } from './Tabs';
@@ -35,6 +36,7 @@ export const RootStack = createNativeStackNavigator({
         ...accountScreens,
         ...aircraftScreens,
         ...directiveScreens,
+        ...listingScreens,
       },
     },
   },

@@ -5,6 +5,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 
 import { DirectivesScreen } from '@/screens/directives/DirectivesScreen';
+import { ClassifiedsScreen } from '@/screens/listings/classifieds/ClassifiedsScreen';
 import { SearchScreen } from '@/screens/search/SearchScreen';
 import type { IconName } from '@/ui/Icon';
 import { colorsByScheme, type Scheme } from '@/ui/theme';
@@ -39,6 +40,11 @@ export const Tabs = createBottomTabNavigator({
       screen: DirectivesScreen,
       linking: 'directives',
       options: getIconOptions('file-document-outline'),
+    },
+    Classifieds: {
+      screen: ClassifiedsScreen,
+      linking: 'classifieds',
+      options: getIconOptions('tag-outline'),
     },
   },
 });

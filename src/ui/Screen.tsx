@@ -1,6 +1,9 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View, type ScrollViewProps, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, spacing } from './theme';
@@ -18,8 +21,10 @@ export function useContentPadding(): ViewStyle {
   };
 }
 
+type ScrollScreenProps = ScrollViewProps & { ref?: Ref<KeyboardAwareScrollViewRef> };
+
 /** The scrolling body of a screen. Keeps the focused field above the keyboard. */
-export function ScrollScreen({ contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
+export function ScrollScreen({ contentContainerStyle, ...props }: ScrollScreenProps): ReactNode {
   const styles = useStyles();
   const contentPadding = useContentPadding();
   return (

@@ -9,6 +9,7 @@ import { useAircraftResearch } from '@/db/equipment';
 import { Row } from '@/ui/Stack';
 
 import { ActionTile } from './ActionTile';
+import { ForSaleTile } from './ForSaleTile';
 
 function DirectivesTile({ aircraft }: { aircraft: AircraftDetail }): ReactNode {
   const navigation = useNavigation();
@@ -50,6 +51,7 @@ export function AircraftActions({ aircraft }: { aircraft: AircraftDetail }): Rea
       {aircraft.tcdsId !== null && (
         <TypeDataTile aircraftId={aircraft.id} tcdsId={aircraft.tcdsId} />
       )}
+      <ForSaleTile aircraft={aircraft} />
     </Row>
   );
 }

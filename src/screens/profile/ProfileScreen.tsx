@@ -41,6 +41,15 @@ export function ProfileScreen(): ReactNode {
       refreshControl={<PullToRefresh onRefresh={() => refreshAccount(store, billing)} />}
     >
       <AccountCard key={user?.id} />
+      {user && (
+        <CardList>
+          <ListRow
+            leading={<IconTile icon="tag-multiple-outline" />}
+            title="My Listings"
+            onPress={() => navigation.navigate('MyListings')}
+          />
+        </CardList>
+      )}
       <Section title="Subscription">
         <SubscriptionCard />
       </Section>

@@ -1,0 +1,82 @@
+import { replaceEqualDeep, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { z } from 'zod';
+
+import type { ListingSummary } from '@/core/api/generated';
+import { useListingSummariesQuery } from '@/core/listings/queries';
+
+import { useRecord, useUpdateRecord } from './recordHooks';
+import { createRecordStore } from './recordStore';
+
+const snapshotSchema: z.ZodType<ListingSummary> = z.object({
+  id: z.string(),
+  state: z.enum(['draft', 'active', 'sold', 'hidden', 'removed']),
+  title: z.string(),
+  make: z.string(),
+  model: z.string(),
+  modelId: z.string().nullable(),
+  year: z.number(),
+  tailNumber: z.string().nullable(),
+  priceUsd: z.number(),
+  totalTimeHr: z.number(),
+  engineTimeHr: z.number().nullable(),
+  engineTimeBasis: z.enum(['since_overhaul', 'since_new']),
+  location: z.string(),
+  description: z.string(),
+  isSample: z.boolean(),
+  publishedAt: z.string().nullable(),
+  thumbnailUrl: z.string().nullable(),
+  photoCount: z.number(),
+});
+
+const savedListingSchema = z.object({
+  /** The listing as last seen. */
+  listing: snapshotSchema,
+  /** False once the listing is deleted, unpublished or hidden. */
+  isAvailable: z.boolean(),
+  savedPriceUsd: z.number(),
+  savedAt: z.iso.datetime(),
+});
+export type SavedListing = z.infer<typeof savedListingSchema>;
+
+export const savedListingStore = createRecordStore({
+  name: 'savedListings',
+  schemaVersion: 1,
+  schema: savedListingSchema,
+});
+
+export function createSavedListing(listing: ListingSummary): SavedListing {
+  return {
+    listing,
+    isAvailable: true,
+    savedPriceUsd: listing.priceUsd,
+    savedAt: new Date().toISOString(),
+  };
+}
+
+export function useSavedListing(listingId: string): SavedListing | null {
+  return useRecord(savedListingStore, listingId).data ?? null;
+}
+
+/** Fetches the current state of `savedListings` and stores each change on the device. */
+export function useSavedListingsRefresh(
+  savedListings: SavedListing[],
+): UseQueryResult<ListingSummary[]> {
+  const query = useListingSummariesQuery(savedListings.map(({ listing }) => listing.id));
+  const { mutate: updateRecord } = useUpdateRecord(savedListingStore);
+  const summaries = query.data;
+  useEffect(() => {
+    if (!summaries) return;
+    for (const { listing, isAvailable } of savedListings) {
+      const summary = summaries.find(({ id }) => id === listing.id);
+      const previous = { listing, isAvailable };
+      const current = {
+        listing: summary ? snapshotSchema.parse(summary) : listing,
+        isAvailable: summary !== undefined,
+      };
+      if (replaceEqualDeep(previous, current) === previous) continue;
+      updateRecord({ id: listing.id, update: (stored) => stored && { ...stored, ...current } });
+    }
+  }, [savedListings, summaries, updateRecord]);
+  return query;
+}

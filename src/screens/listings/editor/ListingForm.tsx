@@ -1,0 +1,118 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useRef, type ReactNode } from 'react';
+import type { FieldErrors } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+
+import { OFFLINE_TITLE } from '@/components/QueryState';
+import { RequestErrorBanner } from '@/components/RequestErrorBanner';
+import { useIsOnline } from '@/core/deviceState';
+import type { DraftValues, ValidListing } from '@/core/listings/form';
+import type { UploadProgress } from '@/core/listings/publishing';
+import { useListingDraft, type ListingDraft } from '@/db/listingDrafts';
+import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
+import { playSuccessHaptic } from '@/ui/haptics';
+import { ProportionBar } from '@/ui/ProportionBar';
+import { BottomBar, ScrollScreen } from '@/ui/Screen';
+import { Column, Row } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { useShowToast } from '@/ui/Toast';
+
+import { useDiscardDraft } from '../useDiscardDraft';
+import { ListingFields } from './ListingFields';
+import { PhotosField } from './PhotosField';
+import { useListingForm } from './useListingForm';
+import { usePhotoPicker } from './usePhotoPicker';
+
+type ListingFormProps = { draftId: string; initialDraft: ListingDraft; submitLabel: string };
+
+export function ListingForm({ draftId, initialDraft, submitLabel }: ListingFormProps): ReactNode {
+  const navigation = useNavigation();
+  const showToast = useShowToast();
+  const isOnline = useIsOnline();
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const hasStoredDraft = Boolean(useListingDraft(draftId));
+  const discardDraft = useDiscardDraft(draftId);
+  const { form, publication, uploadProgress } = useListingForm(draftId, initialDraft);
+  const photoPicker = usePhotoPicker(form);
+  const isBusy = publication.isPending || photoPicker.isPending;
+
+  function publishForm(listing: ValidListing): void {
+    Keyboard.dismiss();
+    publication.mutate(listing, {
+      onSuccess: () => {
+        playSuccessHaptic();
+        showToast({ message: 'Listing published' });
+        navigation.dispatch(StackActions.popTo('MyListings'));
+      },
+    });
+  }
+
+  // A text field is revealed by receiving the focus, which the photos at the top cannot.
+  function revealPhotosError({ photos }: FieldErrors<DraftValues>): void {
+    if (photos) scrollRef.current?.scrollTo({ y: 0 });
+  }
+
+  async function discardAndClose(): Promise<void> {
+    if (await discardDraft()) navigation.goBack();
+  }
+
+  return (
+    <>
+      <ScrollScreen ref={scrollRef}>
+        {/* A change during publishing would be deleted with the draft. */}
+        <Column gap="xl" style={{ pointerEvents: publication.isPending ? 'none' : 'auto' }}>
+          <PhotosField form={form} picker={photoPicker} />
+          <ListingFields form={form} />
+        </Column>
+      </ScrollScreen>
+      <BottomBar>
+        {isOnline ? (
+          <RequestErrorBanner error={publication.error} />
+        ) : (
+          <Banner
+            tone="neutral"
+            icon="cloud-off-outline"
+            title={OFFLINE_TITLE}
+            message="Keep writing, and publish when you reconnect."
+          />
+        )}
+        {uploadProgress && <UploadIndicator {...uploadProgress} />}
+        <Row gap="sm">
+          {hasStoredDraft && (
+            <Button variant="danger" label="Discard" disabled={isBusy} onPress={discardAndClose} />
+          )}
+          <Button
+            fill
+            label={submitLabel}
+            isLoading={publication.isPending}
+            disabled={isBusy || !isOnline}
+            onPress={() => void form.handleSubmit(publishForm, revealPhotosError)()}
+          />
+        </Row>
+        {hasStoredDraft && (
+          <Text variant="footnote" color="textSecondary" align="center">
+            Draft saved on this device
+          </Text>
+        )}
+      </BottomBar>
+    </>
+  );
+}
+
+function UploadIndicator({ photoNumber, photoCount, fraction }: UploadProgress): ReactNode {
+  return (
+    <Column gap="xs">
+      <Text variant="captionStrong" aria-live="polite">
+        {`Uploading photo ${photoNumber} of ${photoCount}`}
+      </Text>
+      <ProportionBar
+        parts={[
+          { value: fraction, color: 'accent' },
+          { value: 1 - fraction, color: 'fill' },
+        ]}
+      />
+    </Column>
+  );
+}
