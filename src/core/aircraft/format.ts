@@ -137,11 +137,13 @@ export function formatModelYears({
   return yearFrom === yearTo ? String(yearFrom) : `${yearFrom}–${yearTo}`;
 }
 
-/** "1977–1980 · 4 seats · 3,136 registered". */
+/** "1977–1980 · 160 hp · 4 seats". The fleet size replaces an unknown power. */
 export function describeModel(model: ModelSummary): string {
+  const { horsepower, seatCount, registrationCount } = model;
   return joinFacts(
     formatModelYears(model),
-    model.seatCount !== null && formatCount(model.seatCount, 'seat'),
-    `${formatNumber(model.registrationCount)} registered`,
+    horsepower !== null && `${formatNumber(horsepower)} hp`,
+    seatCount !== null && formatCount(seatCount, 'seat'),
+    horsepower === null && `${formatNumber(registrationCount)} registered`,
   );
 }

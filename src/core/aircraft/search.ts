@@ -1,29 +1,83 @@
+import type { ModelSummary, RegistrationSummary, SearchResults } from '../api/generated';
+import { formatNumber } from '../format';
 import { isValidTailNumber, normalizeTailNumber } from './tailNumber';
 
 export const MIN_QUERY_LENGTH = 2;
 /** The server's limits. */
 export const MAX_QUERY_LENGTH = 100;
-export const MAX_RESULT_LIMIT = 500;
+const MAX_RESULT_LIMIT = 500;
+/** Rows in a collapsed group. Two groups get fewer, so that both start on the first screen. */
+const SINGLE_GROUP_ROW_COUNT = 10;
+const SHARED_GROUP_ROW_COUNT = 4;
 
-export type TextSegment = { text: string; isMatch: boolean };
+export type ResultGroup = 'models' | 'registrations';
 
-/** "N152" is a tail number. "152" can be one too, but more probably is a model. */
-export function isTailNumberQuery(queryText: string): boolean {
-  return isValidTailNumber(normalizeTailNumber(queryText));
+type ResultRow =
+  | { type: 'model'; key: string; model: ModelSummary }
+  | { type: 'registration'; key: string; registration: RegistrationSummary }
+  | { type: 'showAll'; key: string; group: ResultGroup; label: string }
+  | { type: 'truncation'; key: string; label: string };
+
+export type ResultItem =
+  | { type: 'header'; key: string; title: string }
+  | (ResultRow & { isFirst: boolean; isLast: boolean });
+
+const groupTitles = { models: 'Models', registrations: 'Registrations' };
+
+export function getResultLimit(expandedGroups: ResultGroup[]): number {
+  return expandedGroups.length > 0 ? MAX_RESULT_LIMIT : SINGLE_GROUP_ROW_COUNT;
 }
 
-/** Splits `text` around the words of `queryText`, ignoring case, spaces and punctuation. */
-export function splitMatches(text: string, queryText: string): TextSegment[] {
-  const words = queryText.match(/[a-z\d]{2,}|\d/gi) ?? [];
-  // The parts of a word match by themselves too: the "172" of "c172".
-  const parts = queryText.match(/[a-z]{3,}|\d{2,}[a-z]*/gi) ?? [];
-  const patterns = [...words, ...parts]
-    .sort((first, second) => second.length - first.length)
-    .map((term) => term.split('').join("[-' ./]?"));
-  if (patterns.length === 0) return [{ text, isMatch: false }];
-  // With a capturing group, split() returns the matches at the odd indexes.
-  return text
-    .split(new RegExp(`(${patterns.join('|')})`, 'i'))
-    .map((segment, index) => ({ text: segment, isMatch: index % 2 === 1 }))
-    .filter((segment) => segment.text !== '');
+function listRows(results: SearchResults, group: ResultGroup): ResultRow[] {
+  return group === 'models'
+    ? results.models.map((model) => ({ type: 'model', key: model.id, model }))
+    : results.registrations.map((registration) => ({
+        type: 'registration',
+        key: registration.tailNumber,
+        registration,
+      }));
+}
+
+function buildOverflowRow(group: ResultGroup, rowCount: number, totalCount: number): ResultRow {
+  const key = `${group}-overflow`;
+  const total = `${formatNumber(totalCount)} ${group}`;
+  if (rowCount >= MAX_RESULT_LIMIT) {
+    return {
+      type: 'truncation',
+      key,
+      label: `${rowCount} of ${total}. Type more to see the rest.`,
+    };
+  }
+  const label =
+    totalCount > MAX_RESULT_LIMIT ? `Show ${MAX_RESULT_LIMIT} of ${total}` : `Show all ${total}`;
+  return { type: 'showAll', key, group, label };
+}
+
+/** Flattens the groups that have results into the items of one list. */
+export function buildResultItems(
+  results: SearchResults,
+  queryText: string,
+  expandedGroups: ResultGroup[],
+): ResultItem[] {
+  // "N152" is a tail number. "152" can be one too, but more probably is a model.
+  const groupOrder: ResultGroup[] = isValidTailNumber(normalizeTailNumber(queryText))
+    ? ['registrations', 'models']
+    : ['models', 'registrations'];
+  const groups = groupOrder.filter((group) => results[group].length > 0);
+  const collapsedRowCount = groups.length > 1 ? SHARED_GROUP_ROW_COUNT : SINGLE_GROUP_ROW_COUNT;
+
+  return groups.flatMap((group): ResultItem[] => {
+    const totalCount = group === 'models' ? results.modelCount : results.registrationCount;
+    const maxRowCount = expandedGroups.includes(group) ? MAX_RESULT_LIMIT : collapsedRowCount;
+    const rows = listRows(results, group).slice(0, maxRowCount);
+    if (rows.length < totalCount) rows.push(buildOverflowRow(group, rows.length, totalCount));
+    return [
+      { type: 'header', key: group, title: groupTitles[group] },
+      ...rows.map((row, index) => ({
+        ...row,
+        isFirst: index === 0,
+        isLast: index === rows.length - 1,
+      })),
+    ];
+  });
 }

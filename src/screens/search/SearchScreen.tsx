@@ -1,21 +1,41 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { TabScreen } from '@/components/TabScreen';
-import { ScrollScreen } from '@/ui/Screen';
+import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from '@/core/aircraft/search';
+import { useDebouncedValue } from '@/core/useDebouncedValue';
 import { SearchField } from '@/ui/SearchField';
+import { Column, Row } from '@/ui/Stack';
+import { spacing } from '@/ui/theme';
+
+import { SearchResultList } from './SearchResultList';
+import { SearchSuggestions } from './SearchSuggestions';
 
 export function SearchScreen(): ReactNode {
-  const [queryText, setQueryText] = useState('');
+  const [fieldText, setFieldText] = useState('');
+  const queryText = useDebouncedValue(fieldText.trim());
   return (
     <TabScreen title="Search">
-      <ScrollScreen>
-        <SearchField
-          label="Search aircraft"
-          placeholder="Tail number, make or model"
-          value={queryText}
-          onChangeText={setQueryText}
-        />
-      </ScrollScreen>
+      <Row gap="sm" style={styles.searchBar}>
+        <Column fill>
+          <SearchField
+            label="Search aircraft"
+            placeholder="Tail number, make or model"
+            maxLength={MAX_QUERY_LENGTH}
+            value={fieldText}
+            onChangeText={setFieldText}
+          />
+        </Column>
+      </Row>
+      {queryText.length >= MIN_QUERY_LENGTH ? (
+        <SearchResultList queryText={queryText} onClear={() => setFieldText('')} />
+      ) : (
+        <SearchSuggestions />
+      )}
     </TabScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  searchBar: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+});
