@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { TabScreen } from '@/components/TabScreen';
 import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from '@/core/aircraft/search';
 import { useDebouncedValue } from '@/core/useDebouncedValue';
+import { IconButton } from '@/ui/IconButton';
 import { SearchField } from '@/ui/SearchField';
 import { Column, Row } from '@/ui/Stack';
 import { spacing } from '@/ui/theme';
@@ -12,6 +14,7 @@ import { SearchResultList } from './SearchResultList';
 import { SearchSuggestions } from './SearchSuggestions';
 
 export function SearchScreen(): ReactNode {
+  const navigation = useNavigation();
   const [fieldText, setFieldText] = useState('');
   const queryText = useDebouncedValue(fieldText.trim());
   return (
@@ -26,6 +29,12 @@ export function SearchScreen(): ReactNode {
             onChangeText={setFieldText}
           />
         </Column>
+        <IconButton
+          variant="primary"
+          icon="line-scan"
+          label="Scan"
+          onPress={() => navigation.navigate('Scan')}
+        />
       </Row>
       {queryText.length >= MIN_QUERY_LENGTH ? (
         <SearchResultList queryText={queryText} onClear={() => setFieldText('')} />

@@ -13,6 +13,7 @@ import { ListSkeleton } from '@/ui/Skeleton';
 import { useShowToast } from '@/ui/Toast';
 
 import { ActionRow, AircraftRow, ModelRow } from './rows';
+import { ScanCard } from './ScanCard';
 import { SourceNote } from './SourceNote';
 
 function RecentLookups(): ReactNode {
@@ -56,6 +57,7 @@ export function SearchSuggestions(): ReactNode {
       refreshControl={<PullToRefresh onRefresh={popularQuery.refetch} />}
     >
       {popularQuery.data && <DatasetNotice dataset={popularQuery.data.dataset} />}
+      <ScanCard />
       <RecentLookups />
       <QueryState query={popularQuery} skeleton={<ListSkeleton hasIcons />}>
         {({ models, dataset }) =>
