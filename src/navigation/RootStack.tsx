@@ -8,6 +8,7 @@ import { aircraftScreens } from './aircraftScreens';
 import { directiveScreens } from './directiveScreens';
 import { defaultHeaderOptions } from './headerOptions';
 import { listingScreens } from './listingScreens';
+import { researchScreens } from './researchScreens';
 import { scanScreens } from './scanScreens';
 import { ScreenLayout } from './ScreenLayout';
 import { Tabs } from './Tabs';
@@ -36,6 +37,7 @@ export const RootStack = createNativeStackNavigator({
         ...accountScreens,
         ...aircraftScreens,
         ...directiveScreens,
+        ...researchScreens,
         ...listingScreens,
       },
     },

@@ -1,7 +1,7 @@
-import type { AircraftDirectives } from '@/core/api/generated';
+import type { AircraftDirectives, ProductResearch } from '@/core/api/generated';
 import { formatCount, formatNumber } from '@/core/format';
 
-import { PRODUCTS, type Product } from './products';
+import { PRODUCTS, type Component, type Product } from './products';
 
 // No text here may say or imply that no directives apply to a product.
 
@@ -9,14 +9,19 @@ export type Message = { title: string; message: string };
 
 const MAX_NAMED_MODEL_COUNT = 3;
 
-const lockedMessages = {
+const segmentNames: Record<Product, string> = {
+  airframe: 'Airframe',
+  engine: 'Engine',
+  propeller: 'Propeller',
+  appliance: 'Appliances',
+};
+
+const lockedMessages: Record<Component, string> = {
   engine: 'Pro lists the engine’s directives and sorts them by its exact model.',
   propeller: 'Pro lets you choose the propeller and lists its directives.',
   appliance:
     'Pro adds a checklist for equipment that no aircraft search finds, such as ignition switches, magnetos and seat belts.',
 };
-
-export type Component = keyof typeof lockedMessages;
 
 function joinWithAnd(parts: string[]): string {
   return [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
@@ -58,9 +63,12 @@ export function describeLockedComponent(
 
 export function listAirframeWarnings({ aircraft, airframe }: AircraftDirectives): Message[] {
   const warnings: Message[] = [];
-  if (!aircraft.isTypeCertificated) {
+  if (aircraft.certification !== 'type_certificated') {
     warnings.push({
-      title: 'Not type-certificated',
+      title:
+        aircraft.certification === 'other'
+          ? 'No type certificate on record'
+          : 'Not type-certificated',
       message:
         'A directive covers this aircraft only when it says so. Check its engine, propeller and appliances, and the maker’s safety notices.',
     });
@@ -77,55 +85,75 @@ export function listAirframeWarnings({ aircraft, airframe }: AircraftDirectives)
   return warnings;
 }
 
-function describeEngine({ aircraft, engine }: AircraftDirectives): Message {
+type ComponentMessage = Message & { actionLabel: string };
+
+const USER_CHOICE_MESSAGE = 'Your choice, saved on this device.';
+
+function describeEngineSource({ source, isSeries }: ProductResearch): string {
+  if (source === 'user') return USER_CHOICE_MESSAGE;
+  if (source === 'typical') return 'The most common engine on this model. Yours may differ.';
+  return isSeries
+    ? 'The registry names only the series. The exact model sorts this list.'
+    : 'From the registry. Confirm it on the data plate.';
+}
+
+function describeEngine({ aircraft, engine }: AircraftDirectives): ComponentMessage {
   if (engine.name === null) {
-    return engine.state === 'not_installed'
-      ? { title: 'No engine on record', message: 'If one is installed, choose it.' }
-      : {
-          title: 'Engine unknown',
-          message: 'The registry doesn’t name it, so it hasn’t been researched.',
-        };
+    return {
+      title: engine.state === 'not_installed' ? 'No engine on record' : 'Engine unknown',
+      message: 'The registry names no engine, so none has been researched.',
+      actionLabel: 'Choose the engine',
+    };
   }
   const engineCount = aircraft.engineCount ?? 1;
-  const title = engineCount > 1 ? `${engineCount} × ${engine.name}` : engine.name;
-  if (engine.source === 'user') return { title, message: 'Your choice, saved on this device.' };
-  if (engine.source === 'typical') {
-    return { title, message: 'The most common engine on this model. Yours may differ.' };
-  }
   return {
-    title,
-    message: engine.isSeries
-      ? 'The registry names only the series. Choose the exact model to sort this list.'
-      : 'From the registry. Confirm it on the engine’s data plate.',
+    title: engineCount > 1 ? `${engineCount} × ${engine.name}` : engine.name,
+    message: describeEngineSource(engine),
+    actionLabel: engine.isSeries ? 'Choose the exact engine' : 'Change the engine',
   };
 }
 
-function describePropeller({ propeller }: AircraftDirectives): Message {
-  if (propeller.name !== null) {
-    return { title: propeller.name, message: 'Your choice, saved on this device.' };
+function describePropeller({ propeller }: AircraftDirectives): ComponentMessage {
+  if (propeller.name === null) {
+    return {
+      title:
+        propeller.state === 'not_installed' ? 'No propeller on this type' : 'Propeller not chosen',
+      message: 'The registry doesn’t record propellers, so none has been researched.',
+      actionLabel: 'Choose the propeller',
+    };
   }
-  return propeller.state === 'not_installed'
-    ? { title: 'This type has no propeller', message: 'If one is installed, choose it.' }
-    : {
-        title: 'Propeller not chosen',
-        message: 'The registry doesn’t record it, so it hasn’t been researched.',
-      };
+  return {
+    title: propeller.name,
+    message: USER_CHOICE_MESSAGE,
+    actionLabel: 'Change the propeller',
+  };
 }
 
-function describeAppliances({ appliance }: AircraftDirectives): Message {
-  return appliance.name === null
-    ? {
-        title: 'Equipment not chosen',
-        message:
-          'Many appliance directives name no aircraft. Choose what is installed to see them.',
-      }
-    : { title: 'Installed equipment', message: appliance.name };
+function describeAppliances({ appliance }: AircraftDirectives): ComponentMessage {
+  if (appliance.name === null) {
+    return {
+      title: 'Equipment not chosen',
+      message: 'Many appliance directives name no aircraft, so this list is incomplete.',
+      actionLabel: 'Choose installed equipment',
+    };
+  }
+  return { title: 'Your equipment', message: appliance.name, actionLabel: 'Change the equipment' };
 }
 
 /** Says which engine, propeller or equipment the list is for, and how that is known. */
-export function describeComponent(directives: AircraftDirectives, component: Component): Message {
+export function describeComponent(
+  directives: AircraftDirectives,
+  component: Component,
+): ComponentMessage {
   if (component === 'engine') return describeEngine(directives);
   return component === 'propeller' ? describePropeller(directives) : describeAppliances(directives);
+}
+
+/** Never shows a zero, which would read as "none apply". Only two counts fit on a phone. */
+export function getSegmentLabel(directives: AircraftDirectives, product: Product): string {
+  const { state, directiveCount } = directives[product];
+  const hasCount = state === 'matched' && (product === 'airframe' || product === 'engine');
+  return hasCount ? `${segmentNames[product]} ${directiveCount}` : segmentNames[product];
 }
 
 export function describeNoMatch(directives: AircraftDirectives, product: Product): Message {

@@ -1,6 +1,7 @@
 import type { AircraftDirective, AircraftDirectives } from '@/core/api/generated';
 
 export type Product = AircraftDirective['product'];
+export type Component = Exclude<Product, 'airframe'>;
 export type ChoosableProduct = Extract<Product, 'engine' | 'propeller'>;
 
 export const PRODUCTS: readonly Product[] = ['airframe', 'engine', 'propeller', 'appliance'];

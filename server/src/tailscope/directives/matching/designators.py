@@ -37,6 +37,8 @@ class Designator:
 
     def has_compatible_name(self, other: "Designator") -> bool:
         """FALCON 50 is compatible with MYSTERE-FALCON 50. DISCUS-2A and VENTUS-2A are not."""
+        if self.key == other.key:
+            return True
         return self.name_words <= other.name_words or other.name_words <= self.name_words
 
 

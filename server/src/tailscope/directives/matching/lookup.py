@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable
 
+from tailscope.aircraft.naming.makes import find_listed_make
 from tailscope.directives.matching.designators import (
     Designator,
     is_distinctive_key,
@@ -41,7 +42,9 @@ class ModelLookup:
     def __init__(
         self, index: DirectiveIndex, kind: ProductKind, make: str, *, is_make_required: bool = True
     ) -> None:
-        self.families = get_make_finder(kind).find_families(make)
+        listed_make = find_listed_make(make.upper(), is_manufacturer=True) or ""
+        find_families = get_make_finder(kind).find_families
+        self.families = find_families(make) | find_families(listed_make)
         self._index = index
         self._kind = kind
         self._make_words = split_words(make)
@@ -70,14 +73,22 @@ class ModelLookup:
         """For a designator that no directive lists: its variants, or else its longest base."""
         return self.find_variants(designator) or next(iter(self.find_bases(designator)), {})
 
-    def find_series_entries(self, designators: Iterable[Designator]) -> ModelMatches:
+    def find_series_entries(self, designators: list[Designator]) -> ModelMatches:
         """A320-214 finds A320 SERIES (ALL)."""
         return {
             series: directives
-            for designator in designators
             for series in self._index.series_models
-            if is_in_series(designator, series.designator)
+            if any(is_in_series(designator, series.designator) for designator in designators)
             and (directives := self.select_directives(series, series.designator.key))
+        }
+
+    def find_joint_listings(self, designator: Designator) -> ModelMatches:
+        """Find the directives with this make and this designator, whoever else uses it."""
+        return {
+            model: directives
+            for _spelling, model in self._index.spellings_by_key.get(designator.key, [])
+            if model.designator.key == designator.key
+            and (directives := set(filter(self.is_make_named, model.directives)))
         }
 
     def find_make_directives(self) -> set[IndexedDirective]:
@@ -117,11 +128,9 @@ class ModelLookup:
         if is_same_kind and len(owners) <= 1:
             if not self._is_make_required and is_distinctive_key(matched_key):
                 return model.directives
-            if not (owners and self.families) and any(map(self._has_make_word, model.directives)):
+            if not (owners and self.families) and any(map(self.is_make_named, model.directives)):
                 return model.directives
-        if model.kind not in (self._kind, "appliance"):
-            return set()
-        return set(filter(self.is_make_named, model.directives))
+        return set() if owners else set(filter(self.is_make_named, model.directives))
 
     def _has_make_word(self, directive: IndexedDirective) -> bool:
         return any(word in directive.make_words for word in self._make_words[:1])

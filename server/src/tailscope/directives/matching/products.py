@@ -2,12 +2,10 @@
 
 import re
 from dataclasses import dataclass, field, replace
-from itertools import product
 from typing import Literal
 
+from tailscope.aircraft.naming.engine_names import OPPOSED_PREFIX_PATTERN, SERIES_PATTERN
 from tailscope.directives.matching.designators import (
-    SERIES_WORDS,
-    TOKEN_PATTERN,
     Designator,
     normalize_name,
     parse_alternate_designators,
@@ -42,40 +40,38 @@ class ProductMatch:
         return bases
 
 
-def add_series_entries(lookup: ModelLookup, matches: ModelMatches) -> ModelMatches:
-    series_entries = lookup.find_series_entries(model.designator for model in matches)
-    return merge_matches([matches, series_entries])
+def complete_matches(
+    lookup: ModelLookup, matches: ModelMatches, designators: list[Designator]
+) -> ModelMatches:
+    """Add the entries for a whole series, and those of directives with several manufacturers."""
+    series_entries = lookup.find_series_entries([model.designator for model in matches])
+    return merge_matches([matches, series_entries, *map(lookup.find_joint_listings, designators)])
 
 
 def match_airframe(
     index: DirectiveIndex, make: str, model: str, *, is_make_required: bool = False
 ) -> ProductMatch:
-    own_lookup = ModelLookup(index, "aircraft", make)
-    lookups = [own_lookup, ModelLookup(index, "aircraft", make, is_make_required=is_make_required)]
-    designators = own_lookup.resolve_aliases(parse_designator(model))
-    make_directives = own_lookup.find_make_directives()
-    # The first step that finds a model decides.
-    steps = [
-        (ModelLookup.find_equal, designators),
-        (ModelLookup.find_equal, parse_alternate_designators(model)),
-        (ModelLookup.find_closest, designators),
-    ]
-    for (find_models, step_designators), lookup in product(steps, lookups):
-        if matches := merge_matches(find_models(lookup, item) for item in step_designators):
-            return ProductMatch(
-                models=add_series_entries(lookup, matches),
-                make_directives=make_directives,
-                is_approximate=find_models is ModelLookup.find_closest,
-            )
-    return ProductMatch(make_directives=make_directives)
+    lookup = ModelLookup(index, "aircraft", make)
+    any_make_lookup = ModelLookup(index, "aircraft", make, is_make_required=is_make_required)
+    designators = lookup.resolve_aliases(parse_designator(model))
+    equal_matches = (
+        merge_matches(map(lookup.find_equal, designators))
+        or merge_matches(map(any_make_lookup.find_equal, designators))
+        or merge_matches(map(lookup.find_equal, parse_alternate_designators(model)))
+    )
+    matches = equal_matches or merge_matches(map(lookup.find_closest, designators))
+    return ProductMatch(
+        models=complete_matches(any_make_lookup, matches, designators),
+        make_directives=lookup.find_make_directives(),
+        is_approximate=bool(matches) and not equal_matches,
+    )
 
 
 def split_engine_model(model: str) -> list[str]:
     """Return the model names in one registry entry: O&VO-360 SER is O-360 and VO-360."""
-    # The registry often has the digit zero for the letter O: 0-320, TI0-540.
-    name = re.sub(r"^([A-Z]*)0(?=[- ]?[0-9]{3})", r"\1O", normalize_name(model).strip())
-    # What follows the word is a remark, such as the power rating.
-    name = re.sub(r"SER(IES|IE|I)?\b.*", "", name)
+    name = OPPOSED_PREFIX_PATTERN.sub(r"\1O-", normalize_name(model).strip())
+    # What follows the word SERIES is a remark, such as the power rating.
+    name = SERIES_PATTERN.split(name)[0]
     if match := re.fullmatch(r"([0-9]?[A-Z]+)[&/]([0-9]?[A-Z]+)(-?[0-9]{2}.*)", name):
         return [match[1] + match[3], match[2] + match[3]]
     if match := re.fullmatch(r"(.*?)([0-9]+|[A-Z])&(.+)", name):
@@ -91,7 +87,7 @@ def get_displacement_series(designator: Designator) -> Designator:
 
 def is_engine_series(lookup: ModelLookup, model: str) -> bool:
     """Return whether `model` names a whole series, with the word or without (O-320, PT6A)."""
-    if not SERIES_WORDS.isdisjoint(TOKEN_PATTERN.findall(normalize_name(model))):
+    if SERIES_PATTERN.search(normalize_name(model)):
         return True
     designator = parse_designator(split_engine_model(model)[0])
     if any(family.is_piston for family in lookup.families):
@@ -144,7 +140,7 @@ def find_engine_models(lookup: ModelLookup, model: str) -> ProductMatch:
         # Turbine variants differ widely (PT6A-28, PT6A-67), so only the base models are related.
         related = [bases for item in designators for bases in lookup.find_bases(item)]
     return ProductMatch(
-        models=add_series_entries(lookup, matches),
+        models=complete_matches(lookup, matches, designators),
         series_models=merge_matches(related),
         series_keys=frozenset(item.key for item in designators if is_series),
         make_directives=lookup.find_make_directives(),

@@ -97,12 +97,16 @@ def get_natural_order(model: ListedModel) -> list[str]:
     return [token.zfill(8) if token.isdigit() else token for token in model.designator.tokens]
 
 
+def get_search_key(kind: ProductKind, text: str) -> str:
+    return parse_designator(split_engine_model(text)[0] if kind == "engine" else text).key
+
+
 def search_models(
     index: DirectiveIndex, kind: ProductKind, make: str, text: str
 ) -> list[ListedModel]:
     """Return the make's models that contain `text`. Those that start with it are first."""
     lookup = ModelLookup(index, kind, make)
-    key = parse_designator(split_engine_model(text)[0] if kind == "engine" else text).key
+    key = get_search_key(kind, text)
     models = [
         model
         for model in index.models

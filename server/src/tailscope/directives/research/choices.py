@@ -6,13 +6,13 @@ from sqlalchemy.orm import Session
 
 from tailscope.aircraft.service import Aircraft
 from tailscope.directives.matching.categories import load_categories
-from tailscope.directives.matching.designators import parse_designator
 from tailscope.directives.matching.families import ProductKind, get_make_finder
 from tailscope.directives.matching.index import ListedModel
 from tailscope.directives.matching.loading import get_directives_by_category, get_index
 from tailscope.directives.matching.search import (
     MATCH_FUNCTIONS,
     get_natural_order,
+    get_search_key,
     search_models,
     split_make,
 )
@@ -53,7 +53,7 @@ def search_products(session: Session, kind: ProductKind, text: str) -> list[Prod
     make, model_name = split_make(kind, text)
     models = search_models(index, kind, make, model_name)
     choices = build_choices(models, kind, make)
-    key = parse_designator(model_name).key
+    key = get_search_key(kind, model_name)
     if key and not key.isalpha() and all(model.designator.key != key for model in models):
         match = MATCH_FUNCTIONS[kind](index, make, model_name)
         related_choices = build_choices([*match.models, *match.series_models], kind, make)

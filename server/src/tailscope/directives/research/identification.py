@@ -3,6 +3,7 @@
 from dataclasses import dataclass, field
 
 from tailscope.aircraft.service import Aircraft
+from tailscope.directives.matching.families import ProductKind
 from tailscope.directives.matching.index import DirectiveIndex
 from tailscope.directives.matching.products import (
     ProductMatch,
@@ -20,9 +21,18 @@ class IdentifiedProduct:
     match: ProductMatch = field(default_factory=ProductMatch)
 
 
-def describe_match(match: ProductMatch, name: str, source: ProductSource) -> IdentifiedProduct:
-    has_current_directive = any(directive.is_current for directive in match.get_bases())
-    closest_models = [model.name for model in match.models if match.is_approximate]
+def describe_match(
+    kind: ProductKind, match: ProductMatch, name: str, source: ProductSource
+) -> IdentifiedProduct:
+    has_current_directive = any(
+        directive.is_current and directive.kind in (kind, "aircraft")
+        for directive in match.get_bases()
+    )
+    closest_models = [
+        model.name.partition(" (")[0]
+        for model in match.models
+        if match.is_approximate and model.kind == kind
+    ]
     research = ProductResearch(
         state="matched" if has_current_directive else "no_match",
         name=name.strip(),
@@ -38,28 +48,31 @@ def identify_airframe(index: DirectiveIndex, aircraft: Aircraft) -> IdentifiedPr
     codes = aircraft.codes[:1]
     make = " / ".join([model.make, *(code.registry_make for code in codes)])
     # A balloon's designator is its volume, and a drone's or homebuilt's is the builder's choice.
-    is_make_required = aircraft.certification == "amateur_built" or model.configuration in (
-        "balloon",
-        "drone",
-    )
+    is_homebuilt = aircraft.certification == "amateur_built"
+    is_make_required = is_homebuilt or model.configuration in ("balloon", "drone")
     matches = [
         match_airframe(index, make, model_name, is_make_required=is_make_required)
         for model_name in dict.fromkeys([*(code.registry_model for code in codes), model.model])
     ]
     best_match = min(matches, key=lambda match: (not match.models, match.is_approximate))
-    return describe_match(best_match, f"{model.make} {model.model}", "registry")
+    return describe_match("aircraft", best_match, f"{model.make} {model.model}", "registry")
+
+
+def is_powered(aircraft: Aircraft) -> bool:
+    has_engine = aircraft.engine is not None or aircraft.model.engine_type is not None
+    return has_engine or aircraft.model.aircraft_type not in ("glider", "balloon")
 
 
 def identify_registry_engine(index: DirectiveIndex, aircraft: Aircraft) -> IdentifiedProduct:
     engine = aircraft.engine
     if engine is None:
-        is_powered = aircraft.model.engine_type is not None or aircraft.model.engine_count
         return IdentifiedProduct(
-            ProductResearch(state="not_identified" if is_powered else "not_installed")
+            ProductResearch(state="not_identified" if is_powered(aircraft) else "not_installed")
         )
     # The display name starts with the manufacturer's full name, which the registry truncates.
     match = match_engine(index, engine.name, engine.registry_model)
-    return describe_match(match, engine.name, "registry" if aircraft.registration else "typical")
+    source: ProductSource = "registry" if aircraft.registration else "typical"
+    return describe_match("engine", match, engine.name, source)
 
 
 def identify_engine(
@@ -70,15 +83,12 @@ def identify_engine(
     if not model:
         return registry_engine
     match = match_chosen_engine(index, make, model, registry_match=registry_engine.match)
-    return describe_match(match, f"{make} {model}", "user")
+    return describe_match("engine", match, f"{make} {model}", "user")
 
 
 def has_propeller(aircraft: Aircraft) -> bool:
-    engine_type = aircraft.model.engine_type
-    if aircraft.model.aircraft_type in ("glider", "balloon") and engine_type is None:
-        return aircraft.engine is not None
-    is_jet = engine_type in ("turbojet", "turbofan", "ramjet")
-    return not is_jet and aircraft.model.aircraft_type != "rotorcraft"
+    is_jet = aircraft.model.engine_type in ("turbojet", "turbofan", "ramjet")
+    return is_powered(aircraft) and not is_jet and aircraft.model.aircraft_type != "rotorcraft"
 
 
 def identify_propeller(
@@ -86,7 +96,8 @@ def identify_propeller(
 ) -> IdentifiedProduct:
     make, model = equipment.propeller_make, equipment.propeller_model
     if model:
-        return describe_match(match_propeller(index, make, model), f"{make} {model}", "user")
+        match = match_propeller(index, make, model)
+        return describe_match("propeller", match, f"{make} {model}", "user")
     return IdentifiedProduct(
         ProductResearch(state="not_identified" if has_propeller(aircraft) else "not_installed")
     )

@@ -2,6 +2,7 @@ from typing import Annotated, Literal
 
 from pydantic import Field, StringConstraints
 
+from tailscope.aircraft.models import Certification
 from tailscope.datasets.schemas import DatasetStatus
 from tailscope.directives.schemas import DirectiveSummary, SerialMatch
 from tailscope.schemas import ApiModel
@@ -57,7 +58,7 @@ class ResearchedAircraft(ApiModel):
     make: str
     model: str
     engine_count: int | None
-    is_type_certificated: bool
+    certification: Certification
 
 
 class AircraftDirectives(ApiModel):

@@ -118,7 +118,7 @@ def describe_aircraft(aircraft: Aircraft) -> ResearchedAircraft:
         make=aircraft.model.make,
         model=aircraft.model.model,
         engine_count=aircraft.model.engine_count,
-        is_type_certificated=aircraft.certification == "type_certificated",
+        certification=aircraft.certification,
     )
 
 

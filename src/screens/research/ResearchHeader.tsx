@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+
+import { DatasetNotice } from '@/components/DatasetNotice';
+import { QueryBanner, type Query } from '@/components/QueryState';
+import type { AircraftDirectives } from '@/core/api/generated';
+import { describeDataset } from '@/core/datasets';
+import { joinFacts } from '@/core/format';
+import { getSegmentLabel } from '@/core/research/messages';
+import { PRODUCTS, type Product } from '@/core/research/products';
+import { SegmentedControl } from '@/ui/SegmentedControl';
+import { Column } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+
+type ResearchHeaderProps = {
+  directives: AircraftDirectives;
+  query: Query<unknown>;
+  product: Product;
+  onChangeProduct: (product: Product) => void;
+};
+
+export function ResearchHeader({
+  directives,
+  query,
+  product,
+  onChangeProduct,
+}: ResearchHeaderProps): ReactNode {
+  const { tailNumber, serialNumber, make, model } = directives.aircraft;
+  const modelName = `${make} ${model}`;
+  return (
+    <>
+      <Column>
+        <Text role="heading" variant={tailNumber ? 'identifierHeading' : 'heading'}>
+          {tailNumber ?? modelName}
+        </Text>
+        <Text variant="caption" color="textSecondary">
+          {joinFacts(
+            tailNumber ? modelName : 'Any serial number',
+            serialNumber && `S/N ${serialNumber}`,
+            describeDataset(directives.dataset),
+          )}
+        </Text>
+      </Column>
+      <SegmentedControl
+        label="Part of the aircraft"
+        value={product}
+        onChange={onChangeProduct}
+        segments={PRODUCTS.map((value) => ({
+          value,
+          label: getSegmentLabel(directives, value),
+          isLocked: directives[value].isLocked,
+        }))}
+      />
+      <QueryBanner query={query} />
+      <DatasetNotice dataset={directives.dataset} />
+    </>
+  );
+}
