@@ -74,7 +74,9 @@ def create_app(settings: ServerSettings, services: Services) -> FastAPI:
     app.state.services = services
     app.state.session_factory = sessionmaker(engine, expire_on_commit=False)
     app.state.rate_limiter = RateLimiter()
-    app.state.traffic_cache = TrafficCache(services.traffic_feed, services.clock)
+    app.state.traffic_cache = TrafficCache(
+        services.traffic_feed, services.clock, app.state.session_factory
+    )
     app.state.scan_queue = ScanQueue()
 
     app.add_middleware(GZipMiddleware, minimum_size=MIN_COMPRESSED_BYTES, compresslevel=1)

@@ -7,6 +7,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 from pydantic import SecretStr
+from sqlalchemy.orm import sessionmaker
 
 from tailscope.traffic.cache import FEED_RADIUS_NM, MAX_RANGE_NM, TrafficCache, get_cell_center
 from tailscope.traffic.geometry import Position, compute_distance_nm
@@ -16,8 +17,17 @@ NEW_YORK = Position(40.64, -73.78)
 
 
 @pytest.fixture
-def cache(services):
-    return TrafficCache(services.traffic_feed, services.clock)
+def create_cache(settings, clock, engine, traffic_provider):
+    def create_cache(**setting_overrides):
+        feed = traffic_provider.create_feed(settings, **setting_overrides)
+        return TrafficCache(feed, clock, sessionmaker(engine))
+
+    return create_cache
+
+
+@pytest.fixture
+def cache(create_cache):
+    return create_cache()
 
 
 def get_traffic(cache, center=SAN_FRANCISCO, range_nm=10):
@@ -54,19 +64,16 @@ def test_request_has_the_product_user_agent(cache, traffic_provider):
     assert traffic_provider.requests[0].headers["user-agent"].startswith("Tailscope/")
 
 
-def test_request_has_the_configured_key(settings, clock, traffic_provider):
-    feed = traffic_provider.create_feed(
-        settings, traffic_feed_key=SecretStr("test-key"), traffic_feed_key_header="api-auth"
-    )
+def test_request_has_the_configured_key(create_cache, traffic_provider):
+    cache = create_cache(traffic_feed_key=SecretStr("test-key"), traffic_feed_key_header="api-auth")
 
-    get_traffic(TrafficCache(feed, clock))
+    get_traffic(cache)
 
     assert traffic_provider.requests[0].headers["api-auth"] == "test-key"
 
 
-def test_concurrent_clients_in_adjacent_cells_share_one_request(settings, clock, traffic_provider):
-    feed = traffic_provider.create_feed(settings, traffic_min_interval_seconds=0)
-    cache = TrafficCache(feed, clock)
+def test_concurrent_clients_in_adjacent_cells_share_one_request(create_cache, traffic_provider):
+    cache = create_cache(traffic_min_interval_seconds=0)
     centers = [Position(37.45 + index / 1000, -122.38) for index in range(200)]
 
     async def poll_concurrently():
@@ -80,6 +87,15 @@ def test_concurrent_clients_in_adjacent_cells_share_one_request(settings, clock,
 
 def test_requests_keep_the_minimum_interval(cache, traffic_provider):
     assert list_request_times(cache, traffic_provider, 30) == [0, 10, 20, 30]
+
+
+def test_poll_just_before_the_interval_ends_waits_for_new_data(cache, clock, traffic_provider):
+    get_traffic(cache)
+    clock.advance_time(seconds=9.99)
+
+    get_traffic(cache)
+
+    assert len(traffic_provider.requests) == 2
 
 
 def test_area_waiting_for_its_first_request_is_delayed(cache):

@@ -6,10 +6,13 @@ import math
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 
+from sqlalchemy.orm import Session, sessionmaker
+
 from tailscope.clock import Clock
 from tailscope.traffic.feed import MAX_POSITION_AGE, FeedError, Snapshot, TrafficFeed
 from tailscope.traffic.geometry import Position, compute_distance_nm
 from tailscope.traffic.schemas import FeedStatus
+from tailscope.traffic.service import join_registrations
 
 logger = logging.getLogger(__name__)
 
@@ -21,6 +24,8 @@ FEED_RADIUS_NM = 80
 CACHE_LIFETIME = timedelta(seconds=4)
 # A cell leaves the queue when its clients have missed three polls.
 QUEUE_TIMEOUT = timedelta(seconds=15)
+# A poll that is this early for the next feed request waits for it, instead of missing it by 5 s.
+MAX_WAIT_SECONDS = 0.5
 BASE_STALE_SECONDS = 15
 MAX_STALE_SECONDS = 30
 MIN_BACKOFF_SECONDS = 5
@@ -54,9 +59,12 @@ def compute_stale_after_seconds(feed: TrafficFeed) -> float:
 class TrafficCache:
     """Sends one feed request at a time. Grid cells that need data are served in queue order."""
 
-    def __init__(self, feed: TrafficFeed, clock: Clock) -> None:
+    def __init__(
+        self, feed: TrafficFeed, clock: Clock, session_factory: sessionmaker[Session]
+    ) -> None:
         self._feed = feed
         self._clock = clock
+        self._session_factory = session_factory
         self._lock = asyncio.Lock()
         self._entries: dict[Position, CacheEntry] = {}
         # The time of each waiting cell's latest client request, in order of the first request.
@@ -91,7 +99,9 @@ class TrafficCache:
             return
         self._evict_expired(now)
         self._queue[get_cell_center(center)] = now
-        if now >= self._next_request_at:
+        wait_seconds = (self._next_request_at - now).total_seconds()
+        if wait_seconds <= MAX_WAIT_SECONDS:
+            await asyncio.sleep(wait_seconds)
             cell = next(iter(self._queue))
             del self._queue[cell]
             await self._fetch_cell(cell)
@@ -109,6 +119,7 @@ class TrafficCache:
         }
 
     async def _fetch_cell(self, cell: Position) -> None:
+        self._next_request_at = self._clock() + timedelta(seconds=self._feed.min_interval_seconds)
         try:
             reply = await self._feed.fetch_traffic(cell, FEED_RADIUS_NM)
         except FeedError as error:
@@ -120,9 +131,14 @@ class TrafficCache:
         else:
             self._backoff_seconds = 0
             delay_seconds = reply.quota_delay_seconds
-            self._entries[cell] = CacheEntry(snapshot=reply.snapshot, fetched_at=self._clock())
-        delay = timedelta(seconds=max(delay_seconds, self._feed.min_interval_seconds))
-        self._next_request_at = self._clock() + delay
+            snapshot = await asyncio.to_thread(self._join_registrations, reply.snapshot)
+            self._entries[cell] = CacheEntry(snapshot=snapshot, fetched_at=self._clock())
+        retry_time = self._clock() + timedelta(seconds=delay_seconds)
+        self._next_request_at = max(self._next_request_at, retry_time)
+
+    def _join_registrations(self, snapshot: Snapshot) -> Snapshot:
+        with self._session_factory() as session:
+            return join_registrations(session, snapshot)
 
     def _get_status(self, snapshot: Snapshot | None) -> FeedStatus:
         now = self._clock()

@@ -3,24 +3,13 @@ from typing import Annotated, cast
 from fastapi import APIRouter, Depends, Query, Request
 from limits import RateLimitItemPerMinute
 
-from tailscope.dependencies import (
-    AppRateLimiter,
-    AppServices,
-    ClientAddress,
-    CurrentTime,
-    DatabaseSession,
-)
+from tailscope.dependencies import AppRateLimiter, AppServices, ClientAddress
 from tailscope.rate_limits import RateLimit
 from tailscope.traffic.airports import find_airports
-from tailscope.traffic.cache import (
-    MAX_RANGE_NM,
-    AreaTraffic,
-    TrafficCache,
-    compute_stale_after_seconds,
-)
+from tailscope.traffic.cache import MAX_RANGE_NM, TrafficCache, compute_stale_after_seconds
 from tailscope.traffic.geometry import Position
 from tailscope.traffic.schemas import AirportList, TrafficResponse
-from tailscope.traffic.service import list_targets
+from tailscope.traffic.service import list_targets_in_range
 
 DEFAULT_RANGE_NM = 10
 MAX_QUERY_LENGTH = 100
@@ -34,56 +23,33 @@ TRAFFIC_RATE_LIMIT = RateLimit(
 router = APIRouter(tags=["traffic"])
 
 
-async def get_center(
-    lat: Annotated[float, Query(ge=-90, le=90)], lon: Annotated[float, Query(ge=-180, le=180)]
-) -> Position:
-    return Position(lat, lon)
-
-
-async def get_range_nm(
-    nm: Annotated[float, Query(gt=0, le=MAX_RANGE_NM)] = DEFAULT_RANGE_NM,
-) -> float:
-    return nm
-
-
-Center = Annotated[Position, Depends(get_center)]
-RangeNm = Annotated[float, Depends(get_range_nm)]
-
-
-async def load_area_traffic(
-    request: Request,
-    center: Center,
-    range_nm: RangeNm,
-    rate_limiter: AppRateLimiter,
-    client_address: ClientAddress,
-) -> AreaTraffic:
-    """A coroutine, so that clients waiting for the feed do not occupy the thread pool."""
-    rate_limiter.enforce_limit(TRAFFIC_RATE_LIMIT, client_address)
-    return await cast(TrafficCache, request.app.state.traffic_cache).get_traffic(center, range_nm)
+async def get_traffic_cache(request: Request) -> TrafficCache:
+    return cast(TrafficCache, request.app.state.traffic_cache)
 
 
 @router.get("/traffic")
-def get_traffic(
-    center: Center,
-    range_nm: RangeNm,
-    traffic: Annotated[AreaTraffic, Depends(load_area_traffic)],
+async def get_traffic(
+    cache: Annotated[TrafficCache, Depends(get_traffic_cache)],
     services: AppServices,
-    session: DatabaseSession,
-    now: CurrentTime,
+    rate_limiter: AppRateLimiter,
+    client_address: ClientAddress,
+    lat: Annotated[float, Query(ge=-90, le=90)],
+    lon: Annotated[float, Query(ge=-180, le=180)],
+    nm: Annotated[float, Query(gt=0, le=MAX_RANGE_NM)] = DEFAULT_RANGE_NM,
 ) -> TrafficResponse:
-    feed = services.traffic_feed
+    rate_limiter.enforce_limit(TRAFFIC_RATE_LIMIT, client_address)
+    center = Position(lat, lon)
+    traffic = await cache.get_traffic(center, nm)
     snapshot = traffic.snapshot
-    targets = []
-    if snapshot:
-        targets = list_targets(session, snapshot, center=center, range_nm=range_nm, now=now)
+    now = services.clock()
     return TrafficResponse(
         feed_status=traffic.status,
         server_time=now,
         updated_at=snapshot.updated_at if snapshot else None,
-        stale_after_seconds=compute_stale_after_seconds(feed),
-        attribution=feed.attribution,
-        is_simulated=feed.is_simulated,
-        targets=targets,
+        stale_after_seconds=compute_stale_after_seconds(services.traffic_feed),
+        attribution=services.traffic_feed.attribution,
+        is_simulated=services.traffic_feed.is_simulated,
+        targets=list_targets_in_range(snapshot, center, nm, now) if snapshot else [],
     )
 
 

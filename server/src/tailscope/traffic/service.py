@@ -1,3 +1,4 @@
+from dataclasses import replace
 from datetime import datetime
 
 from sqlalchemy.orm import Session
@@ -13,24 +14,31 @@ from tailscope.traffic.schemas import TrafficTarget
 RANGE_TOLERANCE_NM = 0.01
 
 
-def list_targets(
-    session: Session, snapshot: Snapshot, *, center: Position, range_nm: float, now: datetime
-) -> list[TrafficTarget]:
-    """Return the unexpired targets within `range_nm` of `center`, with their registrations."""
-    targets = [
-        target
-        for target in snapshot.targets
-        if now - target.seen_at < MAX_POSITION_AGE
-        and compute_distance_nm(center, target.position) <= range_nm + RANGE_TOLERANCE_NM
-    ]
+def join_registrations(session: Session, snapshot: Snapshot) -> Snapshot:
     mode_s_codes = [
-        target.icao24 for target in targets if has_icao_address(target) and not target.is_private
+        target.icao24
+        for target in snapshot.targets
+        if has_icao_address(target) and not target.is_private
     ]
+    today = snapshot.updated_at.date()
     registrations = {
-        registration.mode_s_code.lower(): summarize_registration(registration, today=now.date())
+        registration.mode_s_code.lower(): summarize_registration(registration, today=today)
         for registration in list_registrations_by_mode_s(session, mode_s_codes)
     }
-    return [
+    targets = [
         target.model_copy(update={"registration": registrations.get(target.icao24)})
-        for target in targets
+        for target in snapshot.targets
+    ]
+    return replace(snapshot, targets=targets)
+
+
+def list_targets_in_range(
+    snapshot: Snapshot, center: Position, range_nm: float, now: datetime
+) -> list[TrafficTarget]:
+    expiry_time = now - MAX_POSITION_AGE
+    return [
+        target
+        for target in snapshot.targets
+        if target.seen_at > expiry_time
+        and compute_distance_nm(center, target.position) <= range_nm + RANGE_TOLERANCE_NM
     ]
