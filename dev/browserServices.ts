@@ -1,6 +1,7 @@
 import type { Services } from '@/core/services';
 
 import { browserImageFiles } from './browserImageFiles';
+import { SimulatedCompass } from './SimulatedCompass';
 
 /** Stand-ins for the native modules that do not work in the browser preview. */
 export const browserServices: Partial<Services> = {
@@ -8,6 +9,7 @@ export const browserServices: Partial<Services> = {
     getItem: (key) => window.localStorage.getItem(key),
     setItem: (key, value) => window.localStorage.setItem(key, value),
   },
+  Compass: SimulatedCompass,
   dialogs: {
     confirmAction: async ({ title, message }) => window.confirm(`${title}\n\n${message}`),
   },

@@ -6,6 +6,7 @@ import {
 
 import { DirectivesScreen } from '@/screens/directives/DirectivesScreen';
 import { ClassifiedsScreen } from '@/screens/listings/classifieds/ClassifiedsScreen';
+import { RadarScreen } from '@/screens/radar/RadarScreen';
 import { SearchScreen } from '@/screens/search/SearchScreen';
 import type { IconName } from '@/ui/Icon';
 import { colorsByScheme, type Scheme } from '@/ui/theme';
@@ -40,6 +41,11 @@ export const Tabs = createBottomTabNavigator({
       screen: DirectivesScreen,
       linking: 'directives',
       options: getIconOptions('file-document-outline'),
+    },
+    Radar: {
+      screen: RadarScreen,
+      linking: 'radar',
+      options: { ...getIconOptions('radar'), ...getColorOptions('dark') },
     },
     Classifieds: {
       screen: ClassifiedsScreen,

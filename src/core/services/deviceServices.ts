@@ -2,6 +2,7 @@ import { openSettings } from 'expo-linking';
 
 import type { Services } from '.';
 import { billingWithoutPlans } from './billing';
+import { DeviceCompass } from './compass';
 import { nativeDialogs } from './dialogs';
 import { nativeSecureStorage } from './secureStorage';
 import { nativeImageFiles } from './imageFiles';
@@ -11,6 +12,7 @@ export function createDeviceServices(serverUrl: string): Services {
     serverUrl,
     billing: billingWithoutPlans,
     secureStorage: nativeSecureStorage,
+    Compass: DeviceCompass,
     dialogs: nativeDialogs,
     imageFiles: nativeImageFiles,
     openSettings,

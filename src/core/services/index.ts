@@ -1,6 +1,7 @@
 import { createContext, use } from 'react';
 
 import type { BillingService } from './billing';
+import type { CompassService } from './compass';
 import type { DialogService } from './dialogs';
 import type { SecureStorage } from './secureStorage';
 import type { ImageFileService } from './imageFiles';
@@ -10,6 +11,7 @@ export type Services = {
   serverUrl: string;
   billing: BillingService;
   secureStorage: SecureStorage;
+  Compass: CompassService;
   dialogs: DialogService;
   imageFiles: ImageFileService;
   /** Opens this app's page in the system settings, where permissions are granted. */

@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { TrafficResponse } from '@/core/api/generated';
+import { Row } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { spacing } from '@/ui/theme';
+import { COMPACT_FONT_SCALE } from '@/ui/typography';
+
+const textProps = { variant: 'footnote', maxFontSizeMultiplier: COMPACT_FONT_SCALE } as const;
+
+export function TrafficFooter({ response }: { response: TrafficResponse | undefined }): ReactNode {
+  return (
+    <Row wrap justify="center" style={styles.footer}>
+      <Text {...textProps} color="textSecondary">
+        Not for navigation or collision avoidance
+      </Text>
+      {response && (
+        <Text {...textProps} color={response.isSimulated ? 'warning' : 'textSecondary'}>
+          Data: {response.attribution}
+        </Text>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { columnGap: spacing.md, paddingHorizontal: spacing.sm, paddingVertical: spacing.xs },
+});
