@@ -84,6 +84,16 @@ def test_each_figure_has_exactly_one_source():
         assert sorted(credited) == sorted(present), name
 
 
+def test_unlisted_serial_does_not_select_a_secondary_configuration():
+    conditions = {
+        entry.model.model: get_figures(entry, serial="UNKNOWN").gross_weight_condition or ""
+        for entry in ENTRIES
+    }
+
+    pattern = re.compile("utility|seaplane|floatplane|amphibian", re.IGNORECASE)
+    assert [name for name, text in conditions.items() if pattern.match(text)] == []
+
+
 def test_usable_fuel_is_most_of_the_total():
     implausible = [
         model.model

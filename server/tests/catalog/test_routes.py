@@ -8,6 +8,7 @@ from tests.aircraft.factories import create_model, create_registration
 @pytest.fixture(autouse=True)
 def registrations(session):
     create_registration(session, "N12345")
+    create_model(session, "Beech", "B200")
     homebuilt = create_model(session, "Van's", "RV-7", year_from=2002, year_to=2025)
     create_registration(session, "N7RV", model=homebuilt)
     session.commit()
@@ -32,6 +33,14 @@ class TestAircraftDetail:
 
         assert (body["yearFrom"], body["yearTo"], body["yearBasis"]) == (1977, 1980, "production")
 
+    def test_model_in_production_has_no_last_year(self, client, session):
+        create_model(session, "Cirrus", "SR22", year_from=2002, year_to=2012)
+        session.commit()
+
+        body = client.get("/aircraft/cirrus-sr22").json()
+
+        assert (body["yearFrom"], body["yearTo"]) == (2001, None)
+
     def test_model_outside_the_catalog_has_only_registry_facts(self, client):
         body = client.get("/aircraft/N7RV").json()
 
@@ -45,6 +54,12 @@ class TestAircraftDetail:
         body = client.get("/aircraft/N1X").json()
 
         assert (body["horsepower"], body["grossWeightLb"], body["tcdsId"]) == (None, None, None)
+
+
+def test_search_result_has_production_years_and_horsepower(client):
+    model = client.get("/search", params={"q": "cessna 172n"}).json()["models"][0]
+
+    assert (model["yearFrom"], model["yearTo"], model["horsepower"]) == (1977, 1980, 160)
 
 
 class TestTypeData:
@@ -78,7 +93,7 @@ class TestTypeData:
             (2220, "Normal category, seaplane"),
         ]
 
-    @pytest.mark.parametrize("aircraft_id", ["N7RV", "N99999"])
+    @pytest.mark.parametrize("aircraft_id", ["N7RV", "beech-b200", "N99999"])
     def test_aircraft_without_a_sheet_is_not_found(self, client, paid_headers, aircraft_id):
         response = client.get(f"/aircraft/{aircraft_id}/type-data", headers=paid_headers)
 

@@ -186,6 +186,8 @@ def build_figures(
         add_secondary_fields(typical, build_typical_fields(typical, figures.gross_weight_lb))
     if model.production:
         add_secondary_fields(model.production, build_production_fields(model))
+        # For a model still in production, an explicit null replaces the fleet's last year.
+        figures.year_to = model.production.year_to
     if figures.fuel_gal and figures.fuel_basis is None:
         figures.fuel_basis = "unspecified"
     return figures

@@ -1,4 +1,8 @@
-"""Serial number lists of the data files, such as "1005 through 1267, 2339 and up, except 1140"."""
+"""Serial number lists of the data files, such as "1005 through 1267, 2339 and up, except 1140".
+
+Unlike a directive's free text, these lists have a validated format and one model's serials only, so
+the digits decide. A selected value is always shown with its list.
+"""
 
 import math
 import re
