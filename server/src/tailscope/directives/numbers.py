@@ -17,7 +17,7 @@ NUMBER_PATTERN = re.compile(
     (?P<prefix>T)? \s*
     (?P<year>(?:19|20)\d\d|\d\d)
     (?: [\s./_-]+ (?P<period>\d\d?) [\s./_-]+ (?P<sequence>\d\d?)
-      | [\s-]* (?P<joined_period>\d\d) [\s-]* (?P<joined_sequence>\d\d) )
+      | [\s-]* (?P<joined_period>\d\d) (?P<joined_sequence>\d\d) )
     (?P<suffixes>(?:[\s,-]*(?:(?:REVISION|REV\.?|R|C)\s*\d\d?|RES|REM|WD|PL|L|T))*)
     [\s.,;]*
     """,

@@ -45,7 +45,10 @@ APPLICABILITY_END_PATTERN = re.compile(
     """,
     re.VERBOSE | re.MULTILINE,
 )
-UNFINISHED_SENTENCE_PATTERN = re.compile(r"(?:[,;:]| [A-Za-z]+)$")
+# A complete paragraph ends with a period, a table's last cell or one of these words.
+UNFINISHED_SENTENCE_PATTERN = re.compile(
+    r"(?:[,:]| (?!air|engine|helicopter|categor|series|inclusive|subsequent|up$|numbers)[a-z]+)$"
+)
 
 # Only wording that imposes a repetition. "Repetitive inspections" alone does not: a directive can
 # mention those of another directive in order to end them.
@@ -110,8 +113,7 @@ def extract_applicability(text: str) -> str | None:
 
     end_indexes = [end.start() for pattern in end_patterns if (end := pattern.search(remainder))]
     paragraph = remainder[: min(end_indexes, default=None)].strip()
-    # A complete paragraph ends with a period, or with the last number of a table.
-    if not end_indexes and UNFINISHED_SENTENCE_PATTERN.search(paragraph[-30:]):
+    if UNFINISHED_SENTENCE_PATTERN.search(paragraph[-30:]):
         return paragraph + TRUNCATION_MARK
     return paragraph or None
 

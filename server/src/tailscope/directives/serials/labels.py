@@ -17,7 +17,7 @@ from tailscope.directives.serials.ranges import (
     compare_serial,
     split_runs,
 )
-from tailscope.directives.serials.sections import get_model_key, has_digit
+from tailscope.directives.serials.sections import get_model_keys, has_digit
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -35,24 +35,32 @@ def is_in_series(group: ModelGroup, model_keys: Collection[str]) -> bool:
     )
 
 
-def select_groups(groups: Sequence[ModelGroup], model_keys: frozenset[str]) -> list[ModelGroup]:
+def select_groups(groups: Sequence[ModelGroup], model_names: Collection[str]) -> list[ModelGroup]:
     """Return the groups that state the serials of the aircraft's model."""
-    named_groups = [group for group in groups if group.model_keys & model_keys]
+    model_keys = get_model_keys(model_names)
+    named_groups = [
+        group for group in groups if group.model_keys & model_keys and not group.is_introduction
+    ]
     series_groups = [group for group in groups if is_in_series(group, model_keys)]
-    # Where the text names only Model 35, DRS lists the 35A because of it.
-    base_keys = {model_key.rstrip(ascii_uppercase) for model_key in model_keys}
+    # DRS lists the 35A for a text that names only Model 35, and the PA-28-180 for the PA-28.
+    base_keys = get_model_keys(name.rpartition("-")[0] for name in model_names) | {
+        model_key.rstrip(ascii_uppercase) for model_key in model_keys
+    }
     base_groups = [group for group in groups if group.model_keys & base_keys]
     unscoped_groups = list(groups) if len(groups) == 1 else []
     return named_groups or series_groups or base_groups or unscoped_groups
 
 
 def has_all_serials(group: ModelGroup) -> bool:
-    return not group.excluded and any(item.is_unbounded for item in group.included)
+    is_unqualified = group.is_exhaustive and not group.excluded
+    return is_unqualified and any(item.is_unbounded for item in group.included)
 
 
 def match_group(group: ModelGroup, aircraft: Aircraft) -> SerialMatch:
     included = aircraft.compare_ranges(group.included)
     excluded = aircraft.compare_ranges(group.excluded)
+    if not group.is_exhaustive and any(item.is_unbounded for item in group.included):
+        return "unknown"
     if "inside" in included:
         if "inside" not in excluded:
             return "unknown" if "doubtful" in excluded else "in_range"
@@ -111,14 +119,13 @@ def match_serial(
     if not parsed.groups:
         return "unknown"
 
-    model_keys = frozenset(filter(None, map(get_model_key, model_names)))
-    own_groups = select_groups(parsed.groups, model_keys)
+    own_groups = select_groups(parsed.groups, model_names)
     if any(map(has_all_serials, own_groups)):
         return "all_serials"
     if serial is None or not has_digit(serial):
         return "unknown"
 
-    aircraft = Aircraft(serial=serial.strip().upper(), model_keys=model_keys)
+    aircraft = Aircraft(serial=serial.strip().upper(), model_keys=get_model_keys(model_names))
     matches = {match_group(group, aircraft) for group in own_groups}
     if "in_range" in matches:
         return "in_range"

@@ -11,7 +11,7 @@ from tailscope.directives.serials import wording
 from tailscope.directives.serials.ranges import SerialRange, create_range
 from tailscope.directives.serials.sections import (
     Section,
-    get_model_key,
+    get_model_keys,
     split_joined_cells,
     split_sections,
 )
@@ -53,6 +53,9 @@ AIRCRAFT_LEAD_PATTERN = re.compile(
 MODEL_REMARK_PATTERN = re.compile(r"^\( (?:(?!SERIAL|THROUGH|WARD)[^()])+\) (?=.*SERIAL)")
 # The first section starts with the manufacturer's name, and not with a model.
 OPENING_PATTERN = re.compile(rf"^.{{0,60}}?(?={PRODUCT})")
+INTRODUCTION_PATTERN = re.compile(
+    r"\D* FOLLOWING (?:ARE AFFECTED )?SERIAL : (?:TABLE_HEADER |MODEL |; )*"
+)
 # Any other continuation can extend the list: "1 through 9 and all later production".
 LIST_END_PATTERN = re.compile(
     rf"""
@@ -83,6 +86,8 @@ class ModelGroup:
     # The list has a name that DRS does not list, or a range of models, so it can mean any model.
     is_ambiguous: bool
     is_table_row: bool
+    # It only announces lists that name the models again: "A and B with the following serials:".
+    is_introduction: bool
     included: tuple[SerialRange, ...]
     excluded: tuple[SerialRange, ...]
     unassigned: tuple[SerialRange, ...]
@@ -114,8 +119,6 @@ def get_role(
             return "included" if ends_exception else previous_role
         if EXCEPTION_PATTERN.fullmatch(gap):
             return "excluded"
-    if "EXCEPT" in gap:
-        return "unassigned"
 
     lead = gap if section.model_keys else OPENING_PATTERN.sub("", gap)
     is_serial_list = "SERIAL" in gap + item or (is_table and previous_role is None)
@@ -160,10 +163,14 @@ def parse_section(
     for item in ITEM_PATTERN.finditer(text):
         gap = text[gap_start : item.start()]
         role = get_role(section, gap, item[0], previous_role, is_table=is_table_row)
+        # After an exception that is not a plain serial list, any list can belong to it.
+        is_negated |= role != "excluded" and "EXCEPT" in gap
+        if is_negated:
+            role = "unassigned"
         if role == "unassigned" or (previous_role == "excluded" and role == "included"):
             is_exhaustive &= is_list_end(previous_role, gap)
         for range_role, serial_range in parse_item(item, role):
-            ranges["unassigned" if is_negated else range_role].append(serial_range)
+            ranges[range_role].append(serial_range)
         previous_role, gap_start = role, item.end() + 1
 
     return ModelGroup(
@@ -171,6 +178,7 @@ def parse_section(
         is_series=section.is_series,
         is_ambiguous=section.is_model_range or not listed_keys.issuperset(section.model_keys),
         is_table_row=is_table_row,
+        is_introduction=INTRODUCTION_PATTERN.fullmatch(text) is not None,
         included=tuple(ranges["included"]),
         excluded=tuple(ranges["excluded"]),
         unassigned=tuple(ranges["unassigned"]),
@@ -185,8 +193,8 @@ def ends_in_exception(section: Section) -> bool:
 
 def is_unrestricted(text: str) -> bool:
     """A directive that names no serials covers all of them (FAA Advisory Circular 39-7D)."""
-    if "ALL_SERIALS" not in text and wording.TABLE_REFERENCE_PATTERN.search(text):
-        return False
+    if "ALL_SERIALS" in text:
+        return not wording.QUALIFIED_ALL_SERIALS_PATTERN.search(text)
     return not wording.RESTRICTION_PATTERN.search(text)
 
 
@@ -201,7 +209,7 @@ def parse_applicability(paragraph: str, listed_models: tuple[str, ...]) -> Appli
     if "SERIAL" not in text:
         return Applicability()
 
-    listed_keys = frozenset(filter(None, map(get_model_key, listed_models)))
+    listed_keys = get_model_keys(listed_models)
     tokens = wording.split_tokens(text)
     text = " ".join(tokens)
     if wording.NEGATION_PATTERN.search(text):

@@ -17,6 +17,7 @@ Runs = tuple[str, ...]
 RUN_PATTERN = re.compile(r"[0-9]{1,18}|[A-Z]+")
 # A counter this long encodes a model or a year (17280001, 28-7405001), so it has a fixed width.
 MIN_FIXED_WIDTH = 6
+MIN_CODED_COUNTER_WIDTH = 4
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -73,8 +74,12 @@ def create_range(first: str | None, last: str | None) -> SerialRange:
         high = low[:-1] + high
     elif len(low) == 1:
         low = high[:-1] + low
+    # "E-10-E-20" is a range with a dash, not one serial.
+    half_length = len(low) // 2
+    is_doubled = half_length > 1 and low[0] == low[half_length]
     if (
-        get_shape(low) != get_shape(high)
+        is_doubled
+        or get_shape(low) != get_shape(high)
         or low_suffix != high_suffix
         or get_values(low) > get_values(high)
     ):
@@ -123,6 +128,9 @@ def is_comparable(serial_range: SerialRange, counter: Runs) -> bool:
         return False
     width = len(counter[-1])
     bound_widths = [len(bound[-1]) for bound in serial_range.bounds]
+    # Some makers put a code before the counter, and the text omits it: 11800 is "1873 and below".
+    if serial_range.low is None and width > bound_widths[0] >= MIN_CODED_COUNTER_WIDTH:
+        return False
     if width in bound_widths or max(width, *bound_widths) < MIN_FIXED_WIDTH:
         return True
     # Piper's 32-297 precedes its year-coded 32-7300001. A width that is off by one is a typing

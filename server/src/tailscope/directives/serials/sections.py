@@ -1,7 +1,7 @@
 """Splits a paragraph into sections, each a list of models and the text that follows it."""
 
 import re
-from collections.abc import Collection
+from collections.abc import Collection, Iterable
 from dataclasses import dataclass, field
 
 # "R44 II", "BAe 146-200A" and "SA 330 J" are several tokens.
@@ -29,21 +29,25 @@ def get_model_key(name: str) -> str:
     return MODEL_KEY_NOISE_PATTERN.sub("", name.upper())
 
 
+def get_model_keys(names: Iterable[str]) -> frozenset[str]:
+    return frozenset(filter(None, map(get_model_key, names)))
+
+
 def has_digit(text: str) -> bool:
     return DIGIT_PATTERN.search(text) is not None
 
 
-def split_joined_cell(token: str, last_serial: str, listed_keys: Collection[str]) -> list[str]:
+def split_joined_cell(token: str, next_serial: str, listed_keys: Collection[str]) -> list[str]:
     """Separate a model from the first serial of its row, as in "340A340A0001 through 340A0472"."""
     for index in range(len(token) - 1, 1, -1):
         model, serial = token[:index], token[index:]
         if get_model_key(model) not in listed_keys or not has_digit(serial):
             continue
-        resembles_last_serial = len(token) > len(last_serial) and (
-            serial[:2] == last_serial[:2] or (serial.isdigit() and len(serial) == len(last_serial))
+        resembles_next_serial = len(token) > len(next_serial) and (
+            serial[:2] == next_serial[:2] or (serial.isdigit() and len(serial) == len(next_serial))
         )
         repeats_model = serial.startswith(model) and len(serial) > len(model) + 2
-        if model[-1].isalnum() and serial[0].isalnum() and (resembles_last_serial or repeats_model):
+        if model[-1].isalnum() and serial[0].isalnum() and (resembles_next_serial or repeats_model):
             return [model, serial]
     return [token]
 
@@ -51,10 +55,10 @@ def split_joined_cell(token: str, last_serial: str, listed_keys: Collection[str]
 def split_joined_cells(tokens: list[str], listed_keys: Collection[str]) -> list[str]:
     result = []
     for index, token in enumerate(tokens):
-        keyword, last_serial, *_ = [*tokens[index + 1 : index + 3], "", ""]
-        if keyword in ("THROUGH", "UPWARD"):
+        keyword, next_serial, *_ = [*tokens[index + 1 : index + 3], "", ""]
+        if keyword in ("THROUGH", "UPWARD", ","):
             result += split_joined_cell(
-                token, last_serial if keyword == "THROUGH" else "", listed_keys
+                token, "" if keyword == "UPWARD" else next_serial, listed_keys
             )
         else:
             result.append(token)

@@ -17,7 +17,7 @@ SERIAL_REPLACEMENTS = [
 ]
 LIST_REPLACEMENTS = [
     # Line wrapping leaves a space after a hyphen, and flattened tables lose their spaces.
-    (r"- (?=\w)", "-"),
+    (r"(?<=\d) - ?(?=\w)|- (?=\w)", "-"),
     (r"(?<![A-Z])(?:THROUGH(?!OUT)|THRU)", " THROUGH "),
     (r"\bAND(?=\d)", "AND "),
     (r"(?<=PARAGRAPH)S? (?:\(\w+\)|[, ]|AND|OR|THROUGH)+", " "),
@@ -28,8 +28,8 @@ LIST_REPLACEMENTS = [
     (r"\bMODELS\b", "MODEL"),
     (r"\b(?:(?:UP|PRIOR) TO,? AND INCLUDING,?|THROUGH AND INCLUDING|UP TO|UP THROUGH)", "THROUGH"),
     (
-        r"(?:\bAND|\bOR|&) (?:UP|ON(?! WHICH)|ONWARDS?|SUBSEQUENT|HIGHER|ABOVE|LARGER|GREATER"
-        r"|AFTER|LATER)\b",
+        r"(?:\bAND|\bOR|&) (?:UP|ON(?! WHICH)|ONWARDS?|SUBSEQUENT|HIGHER|ABOVE(?! MODEL)"
+        r"|LARGER|GREATER|AFTER|LATER)\b",
         "UPWARD",
     ),
     (r"\b(?:AND|OR) (?:BELOW|LOWER|PRIOR|EARLIER|UNDER)\b(?! TO| SERIAL| \S*\d)", "DOWNWARD"),
@@ -49,6 +49,7 @@ DEFERRAL_PATTERN = re.compile(
     | (?:LINE|FUSELAGE|REGISTRATION|VARIABLE|CONSTRUCT\w+'?S?|PRODUCTION|SHIP|FACTORY|WORKS?)
       \ (?:NUMBER|NO\b|NOS\b|POSITION)
     | L/N
+    | COMMENTERS? | NPRM | WE\b  # The text is from the rule's preamble.
     )
     """,
     re.VERBOSE,
@@ -59,18 +60,31 @@ RESTRICTION_PATTERN = re.compile(
     \b(?:
       CERTAIN | MANUFACTURED | DELIVERED | PRODUCED | BUILT | ISSUED | DATE\ OF | PRIOR\ TO
     | AND\ (?:UP|SUBSEQUENT|BELOW) | (?<!\)\ )(?:THROUGH|THRU) | (?<!PART\ )NUMBERS
+    | TABLES? | FIGURES? | APPENDIX | BELOW
     )\b
     | \dTHR
+    | :[\d\ ]*$  # Only page numbers remain of a table that was an image.
     """,
     re.VERBOSE,
 )
-TABLE_REFERENCE_PATTERN = re.compile(r"\b(?:TABLES?|FIGURES?|APPENDIX|BELOW)\b")
+# "All serial numbers up to 500" and "all serial numbers except 7".
+QUALIFIED_ALL_SERIALS_PATTERN = re.compile(
+    r"""
+    ALL_SERIALS [\ ,(]+
+    (?: (?:EXCEPT|EXCLUDING)\ \S*\d | \S*\d\S*\ (?:THR|TO\b|AND\ (?:UP|SUB|ON|BELOW))
+      | THR | UP\b | FROM | BELOW | ABOVE | PRIOR | BEFORE | AFTER | BETWEEN | BEGINNING | STARTING
+      | LOWER | HIGHER | LESS | GREATER )
+    """,
+    re.VERBOSE,
+)
 # Products outside the listed serials can be affected too.
 EXTENSION_PATTERN = re.compile(
     rf"""
-      \b(?: ALSO | OTHERS? | PLUS | REGARDLESS | CONVER\w+ | AS\ WELL | ADDITION\w* | SPARES? )\b
+      \b(?: ALSO | OTHERS? | PLUS | REGARDLESS | CONVER\w+ | AS\ WELL | ADDITION\w* )\b
+    | \b(?: SPARES? | REPLACEMENT )\b
     | \b(?:AND|OR|INCLUDING)\ (?:[,;]\ )*(?:(?:TO|ON|FOR)\ )?
       (?:THOSE|ANY|EACH|{PRODUCT}|ALL(?!\ MODEL\ \S*\d))\b
+    | \b(?:AND|OR)\ (?:[A-Z]{{3,}}\ ){{1,3}}{PRODUCT}\ (?:THAT|WHICH|WITH|HAVING|EQUIPPED|MODIFIED)
     | [.;]\ (?:THOSE|ANY|{PRODUCT}|ALL(?!\ MODEL\ \S*\d))\b (?!\ CERTIFICATED)
     | \bOR\ (?:;|,|IF|THAT|WHICH|WITH|WHEN|HAVE|HAVING|EQUIPPED|MODIFIED|INCORPORATING|ON\ WHICH)
     | \bAPPLIES\b .* \bAPPLIES\b
