@@ -1,0 +1,74 @@
+import {
+  buildDraftValues,
+  buildListingDetail,
+  buildListingPhoto,
+  LISTING_ID,
+} from '@test/fixtures/listings';
+import { createFakeImageFiles } from '@test/imageFiles';
+import { mockServer } from '@test/mockServer';
+
+import { listingFormSchema } from './form';
+import { publishListing } from './publishing';
+
+function buildDevicePhoto(id) {
+  return { id, thumbnailUrl: null };
+}
+
+/** Returns the requests after the first: the id of an uploaded photo, or the body of an update. */
+async function recordPublishing({ photos, uploadedIds, state = 'draft', onProgress = () => {} }) {
+  const listing = buildListingDetail({ state, photos: uploadedIds.map(buildListingPhoto) });
+  mockServer.onAny().reply(200, listing);
+  await publishListing(LISTING_ID, listingFormSchema.parse(buildDraftValues({ photos })), {
+    imageFiles: createFakeImageFiles(),
+    onProgress,
+  });
+  return mockServer.history
+    .slice(1)
+    .map(({ method, url, data }) => (method === 'put' ? url.split('/').at(-1) : JSON.parse(data)));
+}
+
+test('a resumed publish uploads only the missing photos', async () => {
+  const requests = await recordPublishing({
+    photos: ['a', 'b'].map(buildDevicePhoto),
+    uploadedIds: ['a'],
+  });
+
+  expect(requests).toMatchObject([
+    'b',
+    { photoIds: ['a', 'b'], state: 'active', priceUsd: 85_000 },
+  ]);
+});
+
+test('progress is reported for each photo', async () => {
+  const onProgress = jest.fn();
+
+  await recordPublishing({ photos: ['a', 'b'].map(buildDevicePhoto), uploadedIds: [], onProgress });
+  mockServer.history.put[1].onUploadProgress({ progress: 0.5 });
+
+  expect(onProgress).toHaveBeenNthCalledWith(1, { photoNumber: 1, photoCount: 2, fraction: 0 });
+  expect(onProgress).toHaveBeenLastCalledWith({ photoNumber: 2, photoCount: 2, fraction: 0.75 });
+});
+
+test('replacing all ten photos never exceeds the limit or leaves none', async () => {
+  const uploadedIds = [...'0123456789'];
+
+  const requests = await recordPublishing({ photos: [buildDevicePhoto('a')], uploadedIds });
+
+  expect(requests).toMatchObject([{ photoIds: uploadedIds.slice(1) }, 'a', { photoIds: ['a'] }]);
+});
+
+test('a photo that was deleted from another device is omitted', async () => {
+  const photos = ['a', 'b'].map(buildListingPhoto);
+
+  expect(await recordPublishing({ photos, uploadedIds: ['b'] })).toMatchObject([
+    { photoIds: ['b'] },
+  ]);
+});
+
+test('editing a sold listing does not relist it', async () => {
+  const photos = [buildListingPhoto('a')];
+
+  const requests = await recordPublishing({ photos, uploadedIds: ['a'], state: 'sold' });
+
+  expect(requests).toMatchObject([{ state: 'sold' }]);
+});
