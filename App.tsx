@@ -14,6 +14,7 @@ import { setAuthorization, setServerUrl } from '@/core/api/client';
 import { createQueryClient } from '@/core/api/queryClient';
 import { watchDeviceState } from '@/core/deviceState';
 import { ServicesContext, useServices, type Services } from '@/core/services';
+import { persistLookups } from '@/db/lookupCache';
 import { AppNavigation } from '@/navigation/AppNavigation';
 import { ToastProvider, useShowToast } from '@/ui/Toast';
 import { fontAssets } from '@/ui/typography';
@@ -24,6 +25,15 @@ function QueryProvider({ children }: { children: ReactNode }): ReactNode {
   const showToast = useShowToast();
   const [queryClient] = useState(() => createQueryClient((message) => showToast({ message })));
   useEffect(() => watchDeviceState(), []);
+  useEffect(
+    () =>
+      persistLookups(queryClient, () =>
+        showToast({
+          message: 'Couldn’t update a saved aircraft’s offline copy. Free up some space.',
+        }),
+      ),
+    [queryClient, showToast],
+  );
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }
 

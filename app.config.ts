@@ -1,7 +1,10 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
 
-/** The production configuration: app.json plus the server's address. */
-export default function createConfig({ config }: ConfigContext): Partial<ExpoConfig> {
+/** Android's default of 6 MB would not hold a mechanic's reports. Expo Go ignores this setting. */
+const ASYNC_STORAGE_SIZE_MB = 200;
+
+function getServerUrl(): string {
   const serverUrl = process.env.TAILSCOPE_SERVER_URL?.trim();
   // Release builds on both platforms refuse cleartext HTTP.
   if (!serverUrl?.startsWith('https://')) {
@@ -9,5 +12,21 @@ export default function createConfig({ config }: ConfigContext): Partial<ExpoCon
       `A production build needs TAILSCOPE_SERVER_URL, the https:// address of the Tailscope server; got ${JSON.stringify(serverUrl)}. For development, run "npm run dev".`,
     );
   }
-  return { ...config, extra: { ...config.extra, serverUrl: serverUrl.replace(/\/+$/, '') } };
+  return serverUrl.replace(/\/+$/, '');
+}
+
+/** The production configuration: app.json, the server's address and the storage limit. */
+export default function createConfig({ config }: ConfigContext): ExpoConfig {
+  const appConfig = {
+    ...config,
+    extra: { ...config.extra, serverUrl: getServerUrl() },
+  } as ExpoConfig;
+  return withGradleProperties(appConfig, (gradleConfig) => {
+    gradleConfig.modResults.push({
+      type: 'property',
+      key: 'AsyncStorage_db_size_in_MB',
+      value: String(ASYNC_STORAGE_SIZE_MB),
+    });
+    return gradleConfig;
+  });
 }

@@ -1,6 +1,7 @@
 import type { Services } from '@/core/services';
 
 import { browserImageFiles } from './browserImageFiles';
+import { browserPdf } from './browserPdf';
 import { SimulatedCompass } from './SimulatedCompass';
 
 /** Stand-ins for the native modules that do not work in the browser preview. */
@@ -14,5 +15,6 @@ export const browserServices: Partial<Services> = {
     confirmAction: async ({ title, message }) => window.confirm(`${title}\n\n${message}`),
   },
   imageFiles: browserImageFiles,
+  pdf: browserPdf,
   openSettings: async () => window.alert('On a phone, this opens the system settings.'),
 };

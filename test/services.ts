@@ -6,6 +6,7 @@ export function createTestServices() {
     Compass: () => null,
     dialogs: { confirmAction: jest.fn().mockResolvedValue(true) },
     imageFiles: createFakeImageFiles(),
+    pdf: { sharePdf: jest.fn().mockResolvedValue(undefined) },
     openSettings: jest.fn().mockResolvedValue(undefined),
   };
 }

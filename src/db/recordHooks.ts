@@ -6,7 +6,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { RecordList, RecordStore } from './recordStore';
+import { RecordTooLargeError, type RecordList, type RecordStore } from './recordStore';
 
 // Device storage needs no network, and changes only through useUpdateRecord.
 const storageQueryOptions = { networkMode: 'always', staleTime: Infinity, retry: false } as const;
@@ -30,11 +30,16 @@ export function useRecord<Value>(
   });
 }
 
-export function useRecordList<Value>(store: RecordStore<Value>): UseQueryResult<RecordList<Value>> {
+/** While `subscribed` is false, a change to the store does not reload the list. */
+export function useRecordList<Value>(
+  store: RecordStore<Value>,
+  { subscribed = true } = {},
+): UseQueryResult<RecordList<Value>> {
   return useQuery({
     ...storageQueryOptions,
     queryKey: getListKey(store.name),
     queryFn: store.listRecords,
+    subscribed,
   });
 }
 
@@ -44,6 +49,12 @@ export type RecordUpdate<Value> = {
   update: (storedValue: Value | null) => Value | null;
 };
 
+function describeWriteFailure(error: Error): string {
+  return error instanceof RecordTooLargeError
+    ? 'Couldn’t save: this is too large to store. Remove some of its items or text.'
+    : 'Couldn’t save to this device. Free up some space and try again.';
+}
+
 /** Updates to one store run in order, so that none is lost. A failed write shows a toast. */
 export function useUpdateRecord<Value>(
   store: RecordStore<Value>,
@@ -51,7 +62,7 @@ export function useUpdateRecord<Value>(
   const queryClient = useQueryClient();
   return useMutation({
     scope: { id: store.name },
-    meta: { failureMessage: 'Couldn’t save to this device. Free up some space and try again.' },
+    meta: { failureMessage: describeWriteFailure },
     mutationFn: async ({ id, update }: RecordUpdate<Value>) => {
       const value = update(await store.getRecord(id));
       await (value === null ? store.deleteRecord(id) : store.saveRecord(id, value));

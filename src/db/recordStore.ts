@@ -1,6 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
+/** Android stores a larger value but cannot read it back: its cursor window is 2 MB. */
+export const MAX_RECORD_BYTES = 1_900_000;
+
+export class RecordTooLargeError extends Error {}
+
 export type RecordList<Value> = {
   records: Value[];
   /** Records that failed to load or to validate. They remain in storage. */
@@ -57,8 +62,14 @@ export function createRecordStore<Value>({
     listRecords,
     saveRecord: async (id, value) => {
       // Validating first keeps a faulty write from replacing a readable record.
-      const envelope = envelopeSchema.parse({ schemaVersion, value });
-      await AsyncStorage.setItem(keyPrefix + id, JSON.stringify(envelope));
+      const json = JSON.stringify(envelopeSchema.parse({ schemaVersion, value }));
+      const byteCount = new TextEncoder().encode(json).length;
+      if (byteCount > MAX_RECORD_BYTES) {
+        throw new RecordTooLargeError(
+          `${keyPrefix}${id} has ${byteCount} bytes; the limit is ${MAX_RECORD_BYTES}`,
+        );
+      }
+      await AsyncStorage.setItem(keyPrefix + id, json);
     },
     deleteRecord: (id) => AsyncStorage.removeItem(keyPrefix + id),
   };

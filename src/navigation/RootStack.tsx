@@ -8,6 +8,7 @@ import { aircraftScreens } from './aircraftScreens';
 import { directiveScreens } from './directiveScreens';
 import { defaultHeaderOptions } from './headerOptions';
 import { listingScreens } from './listingScreens';
+import { reportScreens } from './reportScreens';
 import { researchScreens } from './researchScreens';
 import { scanScreens } from './scanScreens';
 import { ScreenLayout } from './ScreenLayout';
@@ -37,6 +38,7 @@ export const RootStack = createNativeStackNavigator({
         ...accountScreens,
         ...aircraftScreens,
         ...directiveScreens,
+        ...reportScreens,
         ...researchScreens,
         ...listingScreens,
       },

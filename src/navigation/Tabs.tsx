@@ -7,6 +7,7 @@ import {
 import { DirectivesScreen } from '@/screens/directives/DirectivesScreen';
 import { ClassifiedsScreen } from '@/screens/listings/classifieds/ClassifiedsScreen';
 import { RadarScreen } from '@/screens/radar/RadarScreen';
+import { SavedScreen } from '@/screens/saved/SavedScreen';
 import { SearchScreen } from '@/screens/search/SearchScreen';
 import type { IconName } from '@/ui/Icon';
 import { colorsByScheme, type Scheme } from '@/ui/theme';
@@ -52,5 +53,6 @@ export const Tabs = createBottomTabNavigator({
       linking: 'classifieds',
       options: getIconOptions('tag-outline'),
     },
+    Saved: { screen: SavedScreen, linking: 'saved', options: getIconOptions('bookmark-outline') },
   },
 });

@@ -10,7 +10,7 @@ declare module '@tanstack/react-query' {
     };
     mutationMeta: {
       /** Shown in a toast if the mutation fails, also after its screen has closed. */
-      failureMessage?: string;
+      failureMessage?: string | ((error: Error) => string);
     };
   }
 }
@@ -30,8 +30,9 @@ export function createQueryClient(showFailure: (message: string) => void): Query
       mutations: { networkMode: 'always' },
     },
     mutationCache: new MutationCache({
-      onError: (_error, _variables, _context, { meta }) => {
-        if (meta?.failureMessage) showFailure(meta.failureMessage);
+      onError: (error, _variables, _context, { meta }) => {
+        const message = meta?.failureMessage;
+        if (message) showFailure(typeof message === 'string' ? message : message(error));
       },
     }),
   });

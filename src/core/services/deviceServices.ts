@@ -4,8 +4,9 @@ import type { Services } from '.';
 import { billingWithoutPlans } from './billing';
 import { DeviceCompass } from './compass';
 import { nativeDialogs } from './dialogs';
-import { nativeSecureStorage } from './secureStorage';
 import { nativeImageFiles } from './imageFiles';
+import { nativePdf } from './pdf';
+import { nativeSecureStorage } from './secureStorage';
 
 export function createDeviceServices(serverUrl: string): Services {
   return {
@@ -15,6 +16,7 @@ export function createDeviceServices(serverUrl: string): Services {
     Compass: DeviceCompass,
     dialogs: nativeDialogs,
     imageFiles: nativeImageFiles,
+    pdf: nativePdf,
     openSettings,
   };
 }

@@ -3,8 +3,9 @@ import { createContext, use } from 'react';
 import type { BillingService } from './billing';
 import type { CompassService } from './compass';
 import type { DialogService } from './dialogs';
-import type { SecureStorage } from './secureStorage';
 import type { ImageFileService } from './imageFiles';
+import type { PdfService } from './pdf';
+import type { SecureStorage } from './secureStorage';
 
 /** The dependencies that an entry point hands to App. */
 export type Services = {
@@ -14,6 +15,7 @@ export type Services = {
   Compass: CompassService;
   dialogs: DialogService;
   imageFiles: ImageFileService;
+  pdf: PdfService;
   /** Opens this app's page in the system settings, where permissions are granted. */
   openSettings: () => Promise<void>;
 };

@@ -12,9 +12,11 @@ import { useContentPadding } from '@/ui/Screen';
 import { ListSkeleton, SkeletonBlock } from '@/ui/Skeleton';
 import { Column } from '@/ui/Stack';
 import { createStyles, spacing } from '@/ui/theme';
+import { useHeaderRight } from '@/ui/useHeaderRight';
 
 import { AircraftHero } from './AircraftHero';
 import { AircraftSections } from './AircraftSections';
+import { SaveAircraftButton } from './SaveAircraftButton';
 
 function HeroSkeleton(): ReactNode {
   return (
@@ -34,6 +36,7 @@ export function AircraftDetailScreen({
   const contentPadding = useContentPadding();
   const query = useAircraftQuery(route.params.aircraftId);
   useRecordLookup(query.data);
+  useHeaderRight(query.data && <SaveAircraftButton aircraft={query.data} />);
   return (
     <ScrollView
       refreshControl={<PullToRefresh onRefresh={query.refetch} style={styles.refreshControl} />}

@@ -6,6 +6,7 @@ import { QueryState } from '@/components/QueryState';
 import { useRequirePaidTier } from '@/core/accounts/hooks';
 import { getProblem } from '@/core/api/problem';
 import { useDirectiveQuery } from '@/core/directives/queries';
+import { AddToReportButton } from '@/screens/report/AddToReportButton';
 import { EmptyState } from '@/ui/EmptyState';
 import { PullToRefresh } from '@/ui/PullToRefresh';
 import { BottomBar, ScrollScreen } from '@/ui/Screen';
@@ -53,6 +54,7 @@ export function DirectiveDetailScreen({ route }: DirectiveDetailScreenProps): Re
         {query.data && (
           <Row gap="sm">
             <OfficialDocumentButton documentUrl={query.data.documentUrl} />
+            <AddToReportButton directive={query.data} source={query.data} />
           </Row>
         )}
         <DirectiveFooter />

@@ -7,16 +7,17 @@ import { DatasetNotice } from '@/components/DatasetNotice';
 import { DirectiveFooter } from '@/components/DirectiveFooter';
 import { DirectiveRow } from '@/components/DirectiveRow';
 import { QueryPlaceholder, QueryState } from '@/components/QueryState';
+import { TabScreen } from '@/components/TabScreen';
 import type { DirectiveListItem } from '@/core/api/generated';
 import { describeDataset } from '@/core/datasets';
 import { useDirectiveSearchQuery, type DirectiveSearchQuery } from '@/core/directives/queries';
+import { AddToReportButton } from '@/screens/report/AddToReportButton';
 import { CardListItem } from '@/ui/Card';
 import { PullToRefresh } from '@/ui/PullToRefresh';
 import { ListSkeleton } from '@/ui/Skeleton';
 import { Column } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
-import { TabScreen } from '@/components/TabScreen';
 
 import { ResultsHeader } from './ResultsHeader';
 import { SearchForm } from './SearchForm';
@@ -51,7 +52,11 @@ export function DirectivesScreen(): ReactNode {
         keyExtractor={(directive) => directive.id}
         renderItem={({ item, index }) => (
           <CardListItem isFirst={index === 0} isLast={index === directives.length - 1}>
-            <DirectiveRow directive={item} caption={item.productName} />
+            <DirectiveRow
+              directive={item}
+              caption={item.productName}
+              trailing={firstPage && <AddToReportButton directive={item} source={firstPage} />}
+            />
           </CardListItem>
         )}
         ListHeaderComponent={

@@ -5,7 +5,9 @@ import { DirectiveFooter } from '@/components/DirectiveFooter';
 import { QueryPlaceholder } from '@/components/QueryState';
 import { useAircraftQuery } from '@/core/aircraft/queries';
 import { getAircraftIdentity } from '@/core/research/equipment';
+import { PRODUCTS, type Product } from '@/core/research/products';
 import { useAircraftResearch } from '@/db/equipment';
+import { BuildReportButton } from '@/screens/report/BuildReportButton';
 import { BottomBar, ScrollScreen } from '@/ui/Screen';
 import { ListSkeleton, SkeletonBlock } from '@/ui/Skeleton';
 import { Column } from '@/ui/Stack';
@@ -28,7 +30,7 @@ function ResearchSkeleton(): ReactNode {
 
 export function AircraftDirectivesScreen({
   route,
-}: StaticScreenProps<{ aircraftId: string }>): ReactNode {
+}: StaticScreenProps<{ aircraftId: string; product?: Product }>): ReactNode {
   const aircraftQuery = useAircraftQuery(route.params.aircraftId);
   const aircraft = aircraftQuery.data;
   const research = useAircraftResearch(aircraft && getAircraftIdentity(aircraft));
@@ -36,7 +38,13 @@ export function AircraftDirectivesScreen({
   return (
     <Column fill>
       {directives ? (
-        <ResearchList directives={directives} research={research} />
+        <ResearchList
+          directives={directives}
+          research={research}
+          initialProduct={
+            PRODUCTS.find((product) => product === route.params.product) ?? 'airframe'
+          }
+        />
       ) : (
         <ScrollScreen>
           <QueryPlaceholder
@@ -46,6 +54,13 @@ export function AircraftDirectivesScreen({
         </ScrollScreen>
       )}
       <BottomBar>
+        {directives && directives.dataset.state !== 'not_loaded' && (
+          <BuildReportButton
+            directives={directives}
+            equipment={research.equipment}
+            isPlaceholder={research.query.isPlaceholderData}
+          />
+        )}
         <DirectiveFooter />
       </BottomBar>
     </Column>

@@ -8,6 +8,9 @@ import type { AircraftDirectives } from '@/core/api/generated';
 import type { Product } from '@/core/research/products';
 import { buildListEntries, emptyFilter, type ListEntry } from '@/core/research/sections';
 import type { AircraftResearch } from '@/db/equipment';
+import { useNewDirectiveIds } from '@/db/savedAircraft';
+import { AddToReportButton } from '@/screens/report/AddToReportButton';
+import { Badge } from '@/ui/Badge';
 import { CardListItem } from '@/ui/Card';
 import { PullToRefresh } from '@/ui/PullToRefresh';
 import { SectionHeader } from '@/ui/Section';
@@ -22,7 +25,11 @@ import { ResearchEmptyState } from './ResearchEmptyState';
 import { ResearchHeader } from './ResearchHeader';
 import { useHeaderFilter } from './useHeaderFilter';
 
-function renderEntry({ item, index }: ListRenderItemInfo<ListEntry>): ReactElement {
+function renderEntry(
+  { item, index }: ListRenderItemInfo<ListEntry>,
+  directives: AircraftDirectives,
+  newIds: string[],
+): ReactElement {
   if (item.type === 'header') {
     return (
       <View style={index > 0 && styles.laterSection}>
@@ -32,17 +39,35 @@ function renderEntry({ item, index }: ListRenderItemInfo<ListEntry>): ReactEleme
   }
   return (
     <CardListItem isFirst={item.isFirst} isLast={item.isLast}>
-      <DirectiveRow directive={item.directive} serialMatch={item.directive.serialMatch} />
+      <DirectiveRow
+        directive={item.directive}
+        serialMatch={item.directive.serialMatch}
+        badges={
+          newIds.includes(item.directive.id) && (
+            <Badge tone="warning" icon="bell-ring-outline" label="New" />
+          )
+        }
+        trailing={<AddToReportButton directive={item.directive} source={directives} />}
+      />
     </CardListItem>
   );
 }
 
-type ResearchListProps = { directives: AircraftDirectives; research: AircraftResearch };
+type ResearchListProps = {
+  directives: AircraftDirectives;
+  research: AircraftResearch;
+  initialProduct: Product;
+};
 
-export function ResearchList({ directives, research }: ResearchListProps): ReactNode {
+export function ResearchList({
+  directives,
+  research,
+  initialProduct,
+}: ResearchListProps): ReactNode {
   const { query } = research;
   const listRef = useRef<FlashListRef<ListEntry>>(null);
-  const [product, setProduct] = useState<Product>('airframe');
+  const [product, setProduct] = useState(initialProduct);
+  const newIds = useNewDirectiveIds(directives);
   const [filter, setFilter] = useHeaderFilter(listRef);
   // After a change of equipment, `directives` is still the list for the previous equipment.
   const isUpdating = query.isPlaceholderData && product !== 'airframe';
@@ -57,7 +82,7 @@ export function ResearchList({ directives, research }: ResearchListProps): React
     <FlashList
       ref={listRef}
       data={entries}
-      renderItem={renderEntry}
+      renderItem={(info) => renderEntry(info, directives, newIds)}
       keyExtractor={(entry) => entry.key}
       getItemType={(entry) => entry.type}
       maintainVisibleContentPosition={{ disabled: true }}

@@ -4,12 +4,14 @@ import { StyleSheet } from 'react-native';
 
 import { TabScreen } from '@/components/TabScreen';
 import { MAX_QUERY_LENGTH, MIN_QUERY_LENGTH } from '@/core/aircraft/search';
+import { useIsOnline } from '@/core/deviceState';
 import { useDebouncedValue } from '@/core/useDebouncedValue';
 import { IconButton } from '@/ui/IconButton';
 import { SearchField } from '@/ui/SearchField';
 import { Column, Row } from '@/ui/Stack';
 import { spacing } from '@/ui/theme';
 
+import { OfflineResults } from './OfflineResults';
 import { SearchResultList } from './SearchResultList';
 import { SearchSuggestions } from './SearchSuggestions';
 
@@ -17,6 +19,8 @@ export function SearchScreen(): ReactNode {
   const navigation = useNavigation();
   const [fieldText, setFieldText] = useState('');
   const queryText = useDebouncedValue(fieldText.trim());
+  const hasQuery = queryText.length >= MIN_QUERY_LENGTH;
+  const isOnline = useIsOnline();
   return (
     <TabScreen title="Search">
       <Row gap="sm" style={styles.searchBar}>
@@ -36,10 +40,10 @@ export function SearchScreen(): ReactNode {
           onPress={() => navigation.navigate('Scan')}
         />
       </Row>
-      {queryText.length >= MIN_QUERY_LENGTH ? (
+      {!hasQuery && <SearchSuggestions />}
+      {hasQuery && !isOnline && <OfflineResults queryText={queryText} />}
+      {hasQuery && isOnline && (
         <SearchResultList queryText={queryText} onClear={() => setFieldText('')} />
-      ) : (
-        <SearchSuggestions />
       )}
     </TabScreen>
   );

@@ -107,6 +107,7 @@ class DirectiveLookupRequest(ApiModel):
 
 class DirectiveLookupItem(ApiModel):
     directive: DirectiveSummary
+    applicability: str | None
     successors: list[DirectiveSummary]
     """The current directives that replace it, directly or through others. Oldest first."""
 

@@ -111,6 +111,7 @@ def look_up_directives(session: Session, ids: Sequence[str]) -> list[DirectiveLo
     return [
         DirectiveLookupItem(
             directive=DirectiveSummary.model_validate(directives[directive_id]),
+            applicability=directives[directive_id].applicability,
             successors=[
                 DirectiveSummary.model_validate(successor)
                 for successor in sort_oldest_first(

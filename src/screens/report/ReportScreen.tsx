@@ -1,0 +1,79 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useCallback, useState, type ReactNode } from 'react';
+
+import { DirectiveFooter } from '@/components/DirectiveFooter';
+import { useEntitlement, useRequirePaidTier } from '@/core/accounts/hooks';
+import type { ItemKeys } from '@/core/reports/editing';
+import type { DirectiveReport } from '@/core/reports/schema';
+import { playSelectionHaptic } from '@/ui/haptics';
+import { IconButton } from '@/ui/IconButton';
+import { BottomBar } from '@/ui/Screen';
+import { useHeaderRight } from '@/ui/useHeaderRight';
+
+import { ReportActions } from './ReportActions';
+import { ReportList } from './ReportList';
+import { ReportLoader } from './ReportLoader';
+import { ReportMenu } from './ReportMenu';
+import { SelectionActions } from './SelectionActions';
+
+const EMPTY_SELECTION: ItemKeys = new Set();
+
+function toggleKey(keys: ItemKeys, key: string): ItemKeys {
+  return new Set(keys.has(key) ? [...keys].filter((other) => other !== key) : [...keys, key]);
+}
+
+function ReportView({ report }: { report: DirectiveReport }): ReactNode {
+  const { isPaid } = useEntitlement();
+  const requirePaidTier = useRequirePaidTier();
+  const [selectedKeys, setSelectedKeys] = useState(EMPTY_SELECTION);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  useHeaderRight(
+    <IconButton
+      icon="dots-horizontal"
+      label="Report options"
+      color="text"
+      onPress={() => setIsMenuOpen(true)}
+    />,
+  );
+
+  const toggleItem = useCallback(
+    (itemKey: string) =>
+      requirePaidTier(() => {
+        playSelectionHaptic();
+        setSelectedKeys((keys) => toggleKey(keys, itemKey));
+      }),
+    [requirePaidTier],
+  );
+
+  return (
+    <>
+      <ReportList report={report} selectedKeys={selectedKeys} onToggle={toggleItem} />
+      <BottomBar>
+        {isPaid && selectedKeys.size > 0 ? (
+          <SelectionActions
+            reportId={report.id}
+            selectedKeys={selectedKeys}
+            onClear={() => setSelectedKeys(EMPTY_SELECTION)}
+          />
+        ) : (
+          <ReportActions report={report} />
+        )}
+        <DirectiveFooter />
+      </BottomBar>
+      <ReportMenu
+        report={report}
+        isOpen={isMenuOpen}
+        onClose={() => setIsMenuOpen(false)}
+        onSelect={setSelectedKeys}
+      />
+    </>
+  );
+}
+
+export function ReportScreen({ route }: StaticScreenProps<{ reportId: string }>): ReactNode {
+  return (
+    <ReportLoader reportId={route.params.reportId}>
+      {(report) => <ReportView report={report} />}
+    </ReportLoader>
+  );
+}
