@@ -1,17 +1,12 @@
-import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactNode } from 'react';
 
+import { useOpenOfficialDocument } from '@/components/useOpenOfficialDocument';
 import { useRequirePaidTier } from '@/core/accounts/hooks';
 import type { AircraftDirectives } from '@/core/api/generated';
 import { describeLockedComponent, describeNoMatch } from '@/core/research/messages';
 import { isProductResearched, type Product } from '@/core/research/products';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
-
-const openDrsAction = {
-  label: 'Open the FAA’s search',
-  onPress: () => void openBrowserAsync('https://drs.faa.gov'),
-};
 
 type ResearchEmptyStateProps = {
   directives: AircraftDirectives;
@@ -26,6 +21,11 @@ export function ResearchEmptyState({
   onClearFilter,
 }: ResearchEmptyStateProps): ReactNode {
   const requirePaidTier = useRequirePaidTier();
+  const openOfficialDocument = useOpenOfficialDocument();
+  const openDrsAction = {
+    label: 'Search the FAA’s site',
+    onPress: () => openOfficialDocument(null),
+  };
   const { state, isLocked, directiveCount } = directives[product];
   if (state === 'not_loaded') return <Button variant="secondary" {...openDrsAction} />;
   if (isLocked && product !== 'airframe') {

@@ -63,6 +63,11 @@ class ListedModel:
         return max(sorted(counts), key=lambda kind: counts[kind], default="appliance")
 
     @cached_property
+    def has_own_directive(self) -> bool:
+        """False if only appliance directives or historical ones list it."""
+        return any(item.is_current and item.kind != "appliance" for item in self.directives)
+
+    @cached_property
     def name(self) -> str:
         return min(self.names, key=lambda name: (len(name), name))
 
@@ -126,7 +131,7 @@ def assign_families(models_by_directive: dict[IndexedDirective, set[ListedModel]
         # Textron Aviation holds both Cessna and Beechcraft. Titles name the former holder.
         if len(holders) > 1 and len(directive.makes) == 1:
             holders &= find_holders(directive.title)
-        if len(holders) == 1:
+        if len(holders) == 1 and all(map(find_holders, directive.makes)):
             for model in models:
                 # An engine directive can also list the aircraft that the engine is installed on.
                 if model.kind == directive.kind:

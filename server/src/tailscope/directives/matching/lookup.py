@@ -130,7 +130,7 @@ class ModelLookup:
                 return model.directives
             if not (owners and self.families) and any(map(self.is_make_named, model.directives)):
                 return model.directives
-        return set() if owners else set(filter(self.is_make_named, model.directives))
+        return set() if model.owners else set(filter(self.is_make_named, model.directives))
 
     def _has_make_word(self, directive: IndexedDirective) -> bool:
         return any(word in directive.make_words for word in self._make_words[:1])

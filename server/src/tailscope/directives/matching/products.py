@@ -59,11 +59,16 @@ def match_airframe(
         or merge_matches(map(any_make_lookup.find_equal, designators))
         or merge_matches(map(lookup.find_equal, parse_alternate_designators(model)))
     )
-    matches = equal_matches or merge_matches(map(lookup.find_closest, designators))
+    closest_matches = {}
+    if not any(listed_model.has_own_directive for listed_model in equal_matches):
+        # A listed name without directives, such as BAe 146, can be a type but is not a variant.
+        find_models = lookup.find_variants if equal_matches else lookup.find_closest
+        closest_matches = merge_matches(map(find_models, designators))
+    matches = merge_matches([equal_matches, closest_matches])
     return ProductMatch(
         models=complete_matches(any_make_lookup, matches, designators),
         make_directives=lookup.find_make_directives(),
-        is_approximate=bool(matches) and not equal_matches,
+        is_approximate=bool(closest_matches),
     )
 
 
