@@ -7,7 +7,8 @@ export type TestLogin = { email: string; displayName: string };
 
 export const testLogins: TestLogin[] = [
   { email: 'buyer@example.com', displayName: 'Test Buyer' },
-  { email: 'seller@example.com', displayName: 'Test Seller' },
+  // Owns some of the sample listings.
+  { email: 'sample-owner@example.com', displayName: 'Sample Private Owner' },
 ];
 
 /** Stores a session of `login`. The app reads it when it is next mounted. */

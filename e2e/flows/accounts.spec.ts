@@ -85,3 +85,13 @@ test('the developer menu signs in with a test login', async ({ page }) => {
 
   await expect(page.getByRole('button', { name: 'Sign out' })).toBeVisible();
 });
+
+test('a purchase continues to the screen that the user had tapped', async ({ page }) => {
+  await page.goto('/aircraft/N12345');
+  await clickButton(page, 'Type Data');
+
+  await clickButton(page, 'Start 7-day free trial');
+
+  await expect(page.getByText('Certification basis').first()).toBeVisible();
+  await expect(page).toHaveURL(/type-data/);
+});

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -16,6 +17,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const contentPadding = useContentPadding();
   const paddingTop = useSafeAreaInsets().top + spacing.xl;
+  // A modal would cover a screen that opens above this one, such as sign-in after a 401.
+  if (!useIsFocused()) return null;
   return (
     <Modal
       transparent

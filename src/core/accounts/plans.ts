@@ -23,7 +23,7 @@ export function getSavingPercent(plan: Plan, plans: Plan[]): number | null {
 
 export function describeOffer(plan: Plan): { actionLabel: string; renewalTerms: string } {
   const rate = `${formatPrice(plan)} a ${periodNames[plan.id]}`;
-  const renewal = 'Renews until canceled in your app store account.';
+  const renewal = 'Renews until canceled.';
   return plan.trialDays === null
     ? { actionLabel: 'Subscribe', renewalTerms: `${rate}. ${renewal}` }
     : {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { LegalLinks } from '@/components/LegalLinks';
@@ -15,7 +15,7 @@ import { Logo } from '@/ui/Logo';
 import { BottomBar, useContentPadding } from '@/ui/Screen';
 import { Column } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { spacing } from '@/ui/theme';
+import { createStyles, spacing } from '@/ui/theme';
 
 import { OutcomeBanner } from './OutcomeBanner';
 import { PlanOption } from './PlanOption';
@@ -23,7 +23,12 @@ import { PlansPlaceholder } from './PlansPlaceholder';
 import { ProBenefits } from './ProBenefits';
 import { VerificationNotice } from './VerificationNotice';
 
+/** Below this window height, the plans would not be visible after the logo and the benefits. */
+const MIN_FULL_LAYOUT_HEIGHT = 760;
+
 export function PaywallScreen(): ReactNode {
+  const styles = useStyles();
+  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
   const navigation = useNavigation();
   const paddingTop = useSafeAreaInsets().top + spacing.xs;
   const contentPadding = useContentPadding();
@@ -48,7 +53,7 @@ export function PaywallScreen(): ReactNode {
       </Hero>
       <ScrollView bounces={false}>
         <Hero style={styles.hero}>
-          <Logo />
+          {!isCompact && <Logo />}
           <Column gap="xs">
             <Text role="heading" variant="title">
               Tailscope Pro
@@ -58,7 +63,7 @@ export function PaywallScreen(): ReactNode {
         </Hero>
         <Column gap="lg" style={[contentPadding, styles.content]}>
           <VerificationNotice />
-          <ProBenefits />
+          {!isCompact && <ProBenefits />}
           {plans.length === 0 ? (
             <PlansPlaceholder query={plansQuery} />
           ) : (
@@ -75,21 +80,22 @@ export function PaywallScreen(): ReactNode {
               ))}
             </Column>
           )}
+          {isCompact && <ProBenefits />}
         </Column>
       </ScrollView>
-      {(selectedPlan || storeMutation.data) && (
-        <BottomBar>
-          {storeMutation.data && <OutcomeBanner outcome={storeMutation.data} />}
-          {selectedPlan && (
-            <Offer
-              plan={selectedPlan}
-              isPurchasing={pendingKind === 'purchase'}
-              disabled={storeMutation.isPending}
-              onPurchase={() => storeMutation.mutate({ kind: 'purchase', planId: selectedPlan.id })}
-            />
-          )}
-        </BottomBar>
-      )}
+      <BottomBar>
+        {storeMutation.data && <OutcomeBanner outcome={storeMutation.data} />}
+        {selectedPlan ? (
+          <Offer
+            plan={selectedPlan}
+            isPurchasing={pendingKind === 'purchase'}
+            disabled={storeMutation.isPending}
+            onPurchase={() => storeMutation.mutate({ kind: 'purchase', planId: selectedPlan.id })}
+          />
+        ) : (
+          <LegalLinks />
+        )}
+      </BottomBar>
     </Column>
   );
 }
@@ -116,7 +122,7 @@ function Offer({ plan, isPurchasing, disabled, onPurchase }: OfferProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(() => ({
   header: {
     flexDirection: 'row',
     justifyContent: 'space-between',
@@ -125,4 +131,4 @@ const styles = StyleSheet.create({
   },
   hero: { paddingTop: spacing.xs, paddingBottom: spacing.xl },
   content: { paddingTop: spacing.lg },
-});
+}));

@@ -5,6 +5,7 @@ import { useRequireSignIn, useSession } from '@/core/accounts/hooks';
 import { useIsOnline } from '@/core/deviceState';
 import type { Plan } from '@/core/services/billing';
 import { Banner } from '@/ui/Banner';
+import { Button } from '@/ui/Button';
 import { Skeleton, SkeletonBlock } from '@/ui/Skeleton';
 
 const PLAN_OPTION_HEIGHT = 68;
@@ -16,13 +17,15 @@ export function PlansPlaceholder({ query }: { query: Query<Plan[]> }): ReactNode
   const requireSignIn = useRequireSignIn();
   if (query.data) {
     return (
-      <Banner
-        tone="accent"
-        icon="store-off-outline"
-        title="Subscriptions aren’t sold in this version"
-        message={`If Pro was added to your account, ${isSignedIn ? 'tap Restore' : 'sign in'} to use it.`}
-        action={isSignedIn ? undefined : { label: 'Sign in', onPress: () => requireSignIn() }}
-      />
+      <>
+        <Banner
+          tone="neutral"
+          icon="store-off-outline"
+          title="Subscriptions aren’t sold in this version"
+          message={`If Pro was added to your account, ${isSignedIn ? 'tap Restore' : 'sign in'} to use it.`}
+        />
+        {!isSignedIn && <Button label="Sign in" onPress={() => requireSignIn()} />}
+      </>
     );
   }
   if (!isOnline) {

@@ -19,7 +19,7 @@ export function AccountCard(): ReactNode {
         <IconTile icon="account-outline" tone={user ? 'accent' : 'neutral'} size={52} />
         <Column fill>
           <Text variant="heading">{user?.displayName ?? 'Not signed in'}</Text>
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" numberOfLines={user ? 1 : undefined}>
             {user?.email ?? 'You need an account only for listings and messages.'}
           </Text>
         </Column>

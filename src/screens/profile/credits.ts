@@ -14,11 +14,13 @@ export const credits = [
   },
   {
     title: 'Performance tables',
-    subtitle: 'Manufacturers’ pilot’s operating handbooks. Each table names its source.',
+    subtitle:
+      'Public transcriptions of the manufacturers’ operating handbooks. Each table names its source.',
   },
   {
     title: 'Typical figures',
-    subtitle: 'Published specifications of a model. An individual aircraft can differ.',
+    subtitle:
+      'PlanePhD, Aircraft Bluebook and the FAA Aircraft Characteristics Database. These are secondary sources, and an individual aircraft can differ.',
   },
   {
     title: 'Traffic',

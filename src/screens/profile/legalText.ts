@@ -41,7 +41,7 @@ export const privacySections: LegalSection[] = [
   },
   {
     heading: 'Location',
-    text: 'While Radar is open, your position goes to the server, which asks a traffic feed for the surrounding area. It is not saved or logged.',
+    text: 'While Radar is open, your approximate position goes to the server, which asks a traffic feed for the surrounding area. It is not saved or logged.',
   },
   {
     heading: 'Camera',

@@ -30,7 +30,15 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
 
   function submitCode(completeCode: string): void {
     const acceptedDisclaimerAt = onboarding?.acceptedDisclaimerAt;
-    verifyCode.mutate({ email, code: completeCode, acceptedDisclaimerAt });
+    verifyCode.mutate(
+      { email, code: completeCode, acceptedDisclaimerAt },
+      {
+        onError: (error) => {
+          // A full field would ignore the next paste or autofill.
+          if (getProblem(error).kind === 'rejected') setCode('');
+        },
+      },
+    );
   }
 
   function changeCode(text: string): void {

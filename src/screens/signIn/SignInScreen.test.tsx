@@ -90,13 +90,14 @@ test('a mail failure is shown and the address is kept', async () => {
   expect(screen.getByLabelText('Email')).toHaveDisplayValue(testUser.email);
 });
 
-test('a wrong code shows the server’s message', async () => {
+test('a wrong code is cleared, with the server’s message', async () => {
   mockServer.onPost('/auth/verify').reply(422, { message: 'That code isn’t right.' });
   const { user } = await submitEmail();
 
   await pasteCode(user);
 
   expect(await screen.findByText('That code isn’t right.')).toBeVisible();
+  expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
 });
 
 test('a code can be resent after the countdown, which then restarts', async () => {
