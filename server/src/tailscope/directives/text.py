@@ -1,6 +1,7 @@
 """Cleans a directive's text and finds its applicability paragraph and recurring actions."""
 
 import re
+import unicodedata
 
 TRUNCATION_MARK = "…"
 PLACEHOLDERS = frozenset({"", "_empty_", "unknown", "this information is not available."})
@@ -69,6 +70,11 @@ RECURRING_PATTERN = re.compile(
 )
 
 
+def normalize_characters(text: str) -> str:
+    """DRS sends a line break or a tab as a backslash followed by "n" or "t"."""
+    return unicodedata.normalize("NFC", text).replace("\\n", "\n").replace("\\t", " ")
+
+
 def is_wrapped(line: str, next_line: str) -> bool:
     if not line or not next_line or PARAGRAPH_LABEL_PATTERN.match(next_line):
         return False
@@ -81,8 +87,7 @@ def clean_text(text: str | None) -> str | None:
     """Return `text` without escapes, page markers and line wrapping, or None for a placeholder."""
     if text is None:
         return None
-    # DRS sends line breaks and tabs as the two-character sequences \n and \t.
-    text = PAGE_MARKER_PATTERN.sub(" ", text.replace("\\n", "\n").replace("\\t", " "))
+    text = PAGE_MARKER_PATTERN.sub(" ", normalize_characters(text))
     lines = [" ".join(line.split()) for line in TABLE_RULE_PATTERN.sub(" ", text).splitlines()]
     parts = []
     for line, next_line in zip(lines, [*lines[1:], ""], strict=False):
@@ -96,7 +101,7 @@ def clean_text(text: str | None) -> str | None:
 
 def clean_line(text: str | None) -> str | None:
     """Return `text` on one line, or None for a placeholder."""
-    line = " ".join((text or "").replace("\\n", " ").replace("\\t", " ").split())
+    line = " ".join(normalize_characters(text or "").split())
     return None if line.lower() in PLACEHOLDERS else line
 
 
