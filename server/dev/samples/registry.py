@@ -11,6 +11,7 @@ from pathlib import Path
 from sqlalchemy.orm import Session
 
 from tailscope.aircraft.importer.records import (
+    DeregisteredRecord,
     EngineRecord,
     ModelRecord,
     RegistrationRecord,
@@ -46,7 +47,7 @@ def load_sample_registry(session: Session, _settings: Settings) -> None:
     records = RegistryRecords(
         models=[ModelRecord(**row) for row in read_rows("models.csv")],
         engines=[EngineRecord(**row) for row in read_rows("engines.csv")],
-        deregistered=[record for record in registrations if not record.status],
+        deregistered=[DeregisteredRecord(*record) for record in registrations if not record.status],
         current=[record for record in registrations if record.status],
     )
     row_count = replace_registry(session, records)

@@ -7,7 +7,7 @@ from contextlib import contextmanager
 from datetime import date
 from operator import itemgetter
 from pathlib import Path, PurePosixPath
-from typing import TextIO
+from typing import TextIO, cast
 from zipfile import BadZipFile, ZipFile, ZipInfo
 
 from rich.progress import Progress
@@ -20,6 +20,7 @@ from tailscope.aircraft.importer.layouts import (
     FileLayout,
 )
 from tailscope.aircraft.importer.records import (
+    DeregisteredRecord,
     EngineRecord,
     ModelRecord,
     RegistrationRecord,
@@ -28,6 +29,7 @@ from tailscope.aircraft.importer.records import (
 from tailscope.datasets.importing import DataImportError
 
 PROGRESS_INTERVAL_ROWS = 10_000
+READ_BUFFER_BYTES = 256 * 1024
 
 
 @contextmanager
@@ -52,7 +54,7 @@ def get_release_date(archive: ZipFile) -> date:
 
 
 def validate_header(header: str, layout: FileLayout) -> None:
-    actual = [name.strip() for name in header.rstrip(", \n").split(",")]
+    actual = [name.strip() for name in header.rstrip(", \r\n").split(",")]
     expected = list(layout.widths_by_column)
     if actual == expected:
         return
@@ -90,7 +92,8 @@ def read_rows(
     member = get_member(archive, layout.file_name)
     task = progress.add_task(f"Reading {layout.file_name}", total=member.file_size)
     row_count = 0
-    with io.TextIOWrapper(archive.open(member), encoding="utf-8-sig") as lines:
+    file = io.BufferedReader(cast(io.RawIOBase, archive.open(member)), READ_BUFFER_BYTES)
+    with io.TextIOWrapper(file, encoding="utf-8-sig", newline="\n") as lines:
         try:
             for row_count, row in enumerate(parse_rows(lines, layout), start=1):
                 if row_count % PROGRESS_INTERVAL_ROWS == 0:
@@ -116,6 +119,6 @@ def read_records(archive: ZipFile, progress: Progress, *, min_row_count: int) ->
     return RegistryRecords(
         models=map(ModelRecord._make, read_rows(archive, MODEL_LAYOUT, progress)),
         engines=map(EngineRecord._make, read_rows(archive, ENGINE_LAYOUT, progress)),
-        deregistered=map(RegistrationRecord._make, deregistered_rows),
+        deregistered=map(DeregisteredRecord._make, deregistered_rows),
         current=map(RegistrationRecord._make, current_rows),
     )

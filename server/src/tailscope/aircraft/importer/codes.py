@@ -13,6 +13,8 @@ TYPE_CERTIFICATED = "0"
 LIGHT_SPORT = "2"
 # The start of CERTIFICATION: experimental, for operating an amateur-built aircraft.
 AMATEUR_BUILT_AIRWORTHINESS = "42"
+# The start of a model code identifies its maker, except in these blocks, which all builders share.
+SHARED_CODE_BLOCKS = ("05", "06")
 # AC-WEIGHT: an unmanned aircraft of up to 55 lb.
 SMALL_UNMANNED_WEIGHT_CLASS = "CLASS 4"
 # "None" and "unknown".
@@ -29,8 +31,7 @@ STATUS_CODES: dict[RegistrationStatus, list[str]] = {
     "deregistered": ["6", "18", "20", "22"],
 }
 STATUSES = {code: status for status, codes in STATUS_CODES.items() for code in codes}
-OWNER_TYPES: dict[str, OwnerType | None] = {
-    "": None,
+OWNER_TYPES: dict[str, OwnerType] = {
     "1": "individual",
     "2": "partnership",
     "3": "corporation",

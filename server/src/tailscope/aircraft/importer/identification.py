@@ -44,6 +44,11 @@ class Identification(NamedTuple):
     builder_words: list[str]
 
 
+def has_factory_code(record: ModelRecord) -> bool:
+    """Return whether the code is in a manufacturer's block and does not name a person."""
+    return not record.code.startswith(codes.SHARED_CODE_BLOCKS) and not is_personal_name(record.make)
+
+
 def find_manufacturer(record: ModelRecord, *, is_amateur_built: bool) -> str | None:
     """Return the display name of the maker, or None if the MFR column may name an individual.
 
@@ -57,7 +62,7 @@ def find_manufacturer(record: ModelRecord, *, is_amateur_built: bool) -> str | N
         return None if is_individual else format_company_name(record.make)
     if is_amateur_built:
         return None
-    make = find_listed_make(record.make)
+    make = find_listed_make(record.make, is_manufacturer=has_factory_code(record))
     if make is None and is_company(record.make) and not find_kit_model(record.model):
         return format_company_name(record.make)
     return make
@@ -74,9 +79,10 @@ def get_certification(record: ModelRecord, airworthiness: str, *, is_factory_bui
         return "type_certificated"
     if record.builder_certification == codes.LIGHT_SPORT or airworthiness_class == "light_sport":
         return "light_sport"
-    if not is_factory_built:
-        return "amateur_built"
-    return "type_certificated" if airworthiness_class in CERTIFICATED_CLASSES else "other"
+    if airworthiness_class in CERTIFICATED_CLASSES:
+        # Without a recognized maker, the certificate is as likely to be a clerical error.
+        return "type_certificated" if is_factory_built else "other"
+    return "other" if is_factory_built else "amateur_built"
 
 
 def identify_model(

@@ -14,7 +14,7 @@ from tailscope.aircraft.importer.records import EngineRecord, ModelRecord
 from tailscope.aircraft.models import Configuration, Registration
 from tailscope.aircraft.naming.designs import find_design
 from tailscope.aircraft.naming.engine_names import format_engine_name, is_engine_series
-from tailscope.aircraft.naming.makes import remove_rebuilder
+from tailscope.aircraft.naming.makes import get_public_spelling
 
 # Owners report the year themselves, so this share at each end of a model's years is ignored.
 YEAR_OUTLIER_SHARE = 0.02
@@ -123,7 +123,7 @@ def build_code_rows(session: Session, records: Mapping[str, ModelRecord]) -> Ite
         yield {
             "code": code,
             "model_id": model_id,
-            "registry_make": remove_rebuilder(record.make),
+            "registry_make": get_public_spelling(record.make),
             "registry_model": record.model,
             "type_certificate_number": record.type_certificate_number or None,
             "type_certificate_holder": record.type_certificate_holder or None,

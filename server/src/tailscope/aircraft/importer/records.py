@@ -44,9 +44,13 @@ class RegistrationRecord(NamedTuple):
     end_date: str
 
 
+class DeregisteredRecord(RegistrationRecord):
+    __slots__ = ()
+
+
 @dataclass(frozen=True, kw_only=True)
 class RegistryRecords:
     models: Iterable[ModelRecord]
     engines: Iterable[EngineRecord]
-    deregistered: Iterable[RegistrationRecord]
+    deregistered: Iterable[DeregisteredRecord]
     current: Iterable[RegistrationRecord]

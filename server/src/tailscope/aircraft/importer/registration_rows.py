@@ -1,14 +1,16 @@
 """Converts and inserts registrations.
 
-Rows are tuples that go straight to the driver: there are 700,000, and SQLAlchemy's parameter
+Rows are tuples that go straight to the driver: there are 550,000, and SQLAlchemy's parameter
 processing would take longer than the rest of the import.
 """
 
-from collections import Counter
-from collections.abc import Collection, Iterable, Mapping
+import heapq
+from collections import Counter, defaultdict
+from collections.abc import Collection, Iterable, Iterator, Mapping
 from datetime import date
 from functools import cache, lru_cache
-from itertools import islice
+from itertools import chain, count, islice, pairwise
+from operator import attrgetter
 
 from sqlalchemy.orm import Session
 
@@ -19,109 +21,122 @@ from tailscope.aircraft.importer.identification import (
     ModelVariant,
     identify_model,
 )
-from tailscope.aircraft.importer.records import ModelRecord, RegistrationRecord
+from tailscope.aircraft.importer.records import DeregisteredRecord, ModelRecord, RegistrationRecord
 from tailscope.aircraft.models import Registration
 from tailscope.aircraft.tail_numbers import is_valid_tail_number
 from tailscope.datasets.importing import DataImportError
 
-BATCH_SIZE = 2_000
+BATCH_SIZE = 200
 YEARS = {str(year): year for year in range(1900, 2100)}
 
 COLUMNS = Registration.__table__.columns.keys()
-INSERT_SQL = f"INTO {Registration.__table__} VALUES ({', '.join('?' for _ in COLUMNS)})"
-REPLACE_SQL = f"REPLACE {INSERT_SQL}"
-KEEP_LATEST_SQL = f"""
-    INSERT {INSERT_SQL}
-    ON CONFLICT DO UPDATE SET {", ".join(f"{name} = excluded.{name}" for name in COLUMNS[1:])}
-    WHERE coalesce(excluded.cancellation_date, excluded.last_action_date, '')
-        >= coalesce(cancellation_date, last_action_date, '')
-"""
+# A row has "" for null, because the driver binds None several times slower than a string.
+ROW_SQL = "(" + ", ".join("nullif(?, '')" for _ in COLUMNS) + ")"
+PRECEDENCE_SQL = """(
+    {0}.status != 'deregistered', coalesce({0}.cancellation_date, {0}.last_action_date, '')
+)"""
 
-RegistrationRow = tuple[str | int | None, ...]
+RegistrationRow = tuple[str | int, ...]
 
 
 @cache
-def convert_date(text: str) -> str | None:
-    """Convert YYYYMMDD to the stored form, or to None if it is blank or not a date."""
+def build_insert_sql(row_count: int) -> str:
+    """Of a tail number's records, the statement keeps the current one, or else the latest."""
+    return f"""
+        INSERT INTO {Registration.__table__} VALUES {", ".join([ROW_SQL] * row_count)}
+        ON CONFLICT DO UPDATE SET {", ".join(f"{name} = excluded.{name}" for name in COLUMNS[1:])}
+        WHERE {PRECEDENCE_SQL.format("excluded")} >= {PRECEDENCE_SQL.format("registrations")}
+    """
+
+
+@cache
+def convert_date(text: str) -> str:
+    """Convert YYYYMMDD to the stored form, or to "" if it is blank or not a date."""
     try:
         return date.fromisoformat(text).isoformat()
     except ValueError:
-        return None
+        return ""
+
+
+def merge_records(
+    deregistered: Iterable[DeregisteredRecord], current: Iterable[RegistrationRecord]
+) -> Iterator[RegistrationRecord]:
+    """Interleave the files by tail number, and skip the former aircraft of a number in use.
+
+    The FAA sorts both files, so this saves a fifth of the inserts and makes the others sequential.
+    The insert statement gives the same result in any order.
+    """
+    number_in_use = None
+    for record in heapq.merge(current, deregistered, key=attrgetter("number")):
+        if not isinstance(record, DeregisteredRecord):
+            number_in_use = record.number
+            yield record
+        elif record.number != number_in_use:
+            yield record
 
 
 class RegistrationWriter:
-    def __init__(
-        self, session: Session, models: Mapping[str, ModelRecord], engine_codes: Collection[str]
-    ) -> None:
-        self._connection = session.connection()
+    def __init__(self, models: Mapping[str, ModelRecord], engine_codes: Collection[str]) -> None:
         self._models = models
         self._engine_codes = engine_codes
         self._identify_cached = lru_cache(maxsize=8192)(self._identify_code)
-        self.variant_counts: Counter[ModelVariant] = Counter()
+        # Rows are counted by index, because hashing a variant for each row takes seconds.
+        self._indexes_by_variant: defaultdict[ModelVariant, int] = defaultdict(count().__next__)
+        self._row_counts: defaultdict[int, int] = defaultdict(int)
         self.unknown_engine_count = 0
 
-    @property
-    def unknown_model_count(self) -> int:
-        return self.variant_counts[UNKNOWN_MODEL.variant]
-
-    def insert_deregistered(self, records: Iterable[RegistrationRecord]) -> int:
-        """Keep the latest record of each tail number, and return the count of records read."""
-        return self._insert_records(KEEP_LATEST_SQL, records, is_current=False)
-
-    def insert_current(self, records: Iterable[RegistrationRecord]) -> int:
-        """Replace earlier records of each tail number, and return the count of records read."""
-        return self._insert_records(REPLACE_SQL, records, is_current=True)
-
-    def _insert_records(
-        self, sql: str, records: Iterable[RegistrationRecord], *, is_current: bool
-    ) -> int:
-        rows = (self._build_row(record, is_current) for record in records)
-        row_count = 0
+    def insert_records(self, session: Session, records: Iterable[RegistrationRecord]) -> None:
+        connection = session.connection()
+        rows = map(self._build_row, records)
         while batch := list(islice(rows, BATCH_SIZE)):
-            self._connection.exec_driver_sql(sql, batch)
-            row_count += len(batch)
-        return row_count
+            connection.exec_driver_sql(build_insert_sql(len(batch)), tuple(chain(*batch)))
+
+    def count_variants(self) -> Counter[ModelVariant]:
+        indexes = self._indexes_by_variant
+        return Counter({variant: self._row_counts[index] for variant, index in indexes.items()})
 
     def _identify_code(
         self, code: str, airworthiness: str, kit_make: str, kit_model: str
-    ) -> Identification:
-        model = self._models.get(code)
-        return identify_model(model, airworthiness, kit_make, kit_model) if model else UNKNOWN_MODEL
+    ) -> tuple[Identification, int]:
+        identification = UNKNOWN_MODEL
+        if model := self._models.get(code):
+            identification = identify_model(model, airworthiness, kit_make, kit_model)
+        return identification, self._indexes_by_variant[identification.variant]
 
-    def _resolve_engine_code(self, code: str) -> str | None:
-        if code in self._engine_codes:
-            return code
-        if code and code not in codes.PLACEHOLDER_ENGINE_CODES:
-            self.unknown_engine_count += 1
-        return None
-
-    def _build_row(self, record: RegistrationRecord, is_current: bool) -> RegistrationRow:
+    def _build_row(self, record: RegistrationRecord) -> RegistrationRow:
         """Return the values in the order of COLUMNS."""
-        tail_number = f"N{record.number}"
+        (
+            number, serial_number, code, engine_code, year, owner_type, airworthiness, kit_make,
+            kit_model, last_action_date, status, end_date,
+        ) = record  # fmt: skip
+        tail_number = f"N{number}"
         if not is_valid_tail_number(tail_number):
-            raise DataImportError(f"N-NUMBER {record.number!r} is not a valid tail number.")
-        variant, model_code, builder_words = self._identify_cached(
-            record.model_code, record.airworthiness[:2], record.kit_make, record.kit_model
+            raise DataImportError(f"N-NUMBER {number!r} is not a valid tail number.")
+        (variant, model_code, builder_words), variant_index = self._identify_cached(
+            code, airworthiness[:2], kit_make, kit_model
         )
-        self.variant_counts[variant] += 1
-        serial_number = record.serial_number
+        self._row_counts[variant_index] += 1
         # Amateur builders choose their own serial numbers, such as "DOE-001".
-        if builder_words and any(word in serial_number for word in builder_words):
-            serial_number = ""
-        end_date = convert_date(record.end_date)
+        for word in builder_words:
+            if word in serial_number:
+                serial_number = ""
+        if engine_code and engine_code not in self._engine_codes:
+            self.unknown_engine_count += engine_code not in codes.PLACEHOLDER_ENGINE_CODES
+            engine_code = ""
+        is_current = not isinstance(record, DeregisteredRecord)
         return (
             tail_number,
             variant.model_id,
-            model_code,
-            self._resolve_engine_code(record.engine_code),
-            serial_number or None,
-            YEARS.get(record.year),
+            model_code or "",
+            engine_code,
+            serial_number,
+            YEARS.get(year, ""),
             variant.certification,
-            codes.AIRWORTHINESS_CLASSES.get(record.airworthiness[:1]),
-            codes.OWNER_TYPES.get(record.owner_type, "other"),
+            codes.AIRWORTHINESS_CLASSES.get(airworthiness[:1], ""),
+            owner_type and codes.OWNER_TYPES.get(owner_type, "other"),
             # The status in DEREG.txt is the one before the cancellation.
-            codes.STATUSES.get(record.status, "unknown") if is_current else "deregistered",
-            end_date if is_current else None,
-            None if is_current else end_date,
-            convert_date(record.last_action_date),
+            codes.STATUSES.get(status, "unknown") if is_current else "deregistered",
+            convert_date(end_date) if is_current else "",
+            "" if is_current else convert_date(end_date),
+            convert_date(last_action_date),
         )

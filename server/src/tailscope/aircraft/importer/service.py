@@ -8,11 +8,12 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 from rich.progress import Progress
-from sqlalchemy import delete, insert
+from sqlalchemy import delete, func, insert, select
 from sqlalchemy.orm import Session
 
 from tailscope.aircraft.importer.archive import get_release_date, open_archive, read_records
 from tailscope.aircraft.importer.download import download_archive
+from tailscope.aircraft.importer.identification import UNKNOWN_MODEL
 from tailscope.aircraft.importer.layouts import ENGINE_LAYOUT, MODEL_LAYOUT, FileLayout
 from tailscope.aircraft.importer.model_rows import (
     Row,
@@ -21,7 +22,7 @@ from tailscope.aircraft.importer.model_rows import (
     build_model_rows,
 )
 from tailscope.aircraft.importer.records import ModelRecord, RegistryRecords
-from tailscope.aircraft.importer.registration_rows import BATCH_SIZE, RegistrationWriter
+from tailscope.aircraft.importer.registration_rows import BATCH_SIZE, RegistrationWriter, merge_records
 from tailscope.aircraft.models import AircraftModel, Engine, ModelCode, Registration
 from tailscope.database import Base
 from tailscope.datasets.importing import DataImportError
@@ -38,7 +39,7 @@ def insert_rows(session: Session, table: type[Base], rows: Iterable[Row]) -> Non
         session.connection().execute(insert(table), batch)
 
 
-def validate_code_coverage(layout: FileLayout, *, unknown_count: int, record_count: int) -> None:
+def validate_code_coverage(layout: FileLayout, unknown_count: int, *, record_count: int) -> None:
     if unknown_count > record_count * MAX_UNKNOWN_CODE_SHARE:
         raise DataImportError(
             f"{layout.file_name} is incomplete: it lacks the codes of {unknown_count:,} of "
@@ -47,7 +48,7 @@ def validate_code_coverage(layout: FileLayout, *, unknown_count: int, record_cou
 
 
 def replace_registry(session: Session, records: RegistryRecords) -> int:
-    """Replace every registry row with `records`, and return the count of current registrations."""
+    """Replace every registry row with `records`, and return the count of registered aircraft."""
     for table in (Registration, AircraftModel, ModelCode, Engine):
         session.execute(delete(table))
 
@@ -59,20 +60,19 @@ def replace_registry(session: Session, records: RegistryRecords) -> int:
         for record in records.models
     }
 
-    writer = RegistrationWriter(session, models, engine_rows.keys())
-    deregistered_count = writer.insert_deregistered(records.deregistered)
-    current_count = writer.insert_current(records.current)
-    record_count = deregistered_count + current_count
-    validate_code_coverage(
-        MODEL_LAYOUT, unknown_count=writer.unknown_model_count, record_count=record_count
-    )
-    validate_code_coverage(
-        ENGINE_LAYOUT, unknown_count=writer.unknown_engine_count, record_count=record_count
-    )
+    writer = RegistrationWriter(models, engine_rows)
+    writer.insert_records(session, merge_records(records.deregistered, records.current))
+    variant_counts = writer.count_variants()
+    for layout, unknown_count in (
+        (MODEL_LAYOUT, variant_counts[UNKNOWN_MODEL.variant]),
+        (ENGINE_LAYOUT, writer.unknown_engine_count),
+    ):
+        validate_code_coverage(layout, unknown_count, record_count=variant_counts.total())
 
     insert_rows(session, ModelCode, build_code_rows(session, models))
-    insert_rows(session, AircraftModel, build_model_rows(session, writer.variant_counts))
-    return current_count
+    models.clear()  # Frees 30 MB for the next step.
+    insert_rows(session, AircraftModel, build_model_rows(session, variant_counts))
+    return session.scalar(select(func.sum(AircraftModel.registration_count))) or 0
 
 
 def import_registry(

@@ -12,7 +12,7 @@ MAKES_BY_SPELLING: dict[str, str] = {
     for make, spellings in ENGINE_DATA["makes"].items()
     for spelling in spellings
 }
-SERIES_PATTERN = re.compile(r"(?<![A-Z])SER(IES|IE|I|S)?\b\.?")
+SERIES_PATTERN = re.compile(r"-?(?<![A-Z])SER(IES|IE|I|S)?\b\.?")
 # An opposed engine's prefix ends in the letter O, which the registry often writes as a zero.
 OPPOSED_PREFIX_PATTERN = re.compile(r"^([AEGHILSTVY]{0,4})[O0][- ]?(?=\d{3}(?!\d))")
 
@@ -22,7 +22,7 @@ def format_engine_name(registry_make: str, registry_model: str) -> str:
     make = MAKES_BY_SPELLING.get(normalize_designator(registry_make)) or format_name(registry_make)
     model = ENGINE_DATA["models"].get(registry_model)
     if model is None:
-        model = OPPOSED_PREFIX_PATTERN.sub(r"\1O-", registry_model.removeprefix(make.upper()))
+        model = OPPOSED_PREFIX_PATTERN.sub(r"\1O-", registry_model.removeprefix(f"{registry_make} "))
         model = format_name(SERIES_PATTERN.sub(" series", model))
     return f"{make} {model}".strip()
 

@@ -57,6 +57,14 @@ def is_personal_name(registry_make: str) -> bool:
     return PERSONAL_NAME_PATTERN.fullmatch(name) is not None and not is_company(name)
 
 
+def get_public_spelling(registry_make: str) -> str:
+    """Return a manufacturer's registry name without a rebuilder's: "PIPER/DOE", "CESSNA DOE"."""
+    name = remove_rebuilder(registry_make)
+    if is_company(name) or find_listed_make(name):
+        return name
+    return (find_listed_make(name, is_manufacturer=True) or name).upper()
+
+
 def format_company_name(registry_make: str) -> str:
     """Drop the legal form: "ANGEL AIRCRAFT CORP" gives "Angel Aircraft"."""
     name = get_trade_name(registry_make).replace("(", " ")

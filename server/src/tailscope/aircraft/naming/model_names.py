@@ -52,6 +52,7 @@ ANY_KIT_PATTERN = re.compile(
 )
 
 
+@lru_cache(maxsize=4096)
 def name_factory_model(make: str, registry_model: str) -> ModelName:
     """Apply merges.toml to a display `make` and an uppercase `registry_model`."""
     model = " ".join(PARENTHESIS_PATTERN.sub(" ", registry_model).split())

@@ -17,7 +17,7 @@ from rapidfuzz.distance import OSA
 from tailscope.aircraft.identifiers import split_words
 from tailscope.aircraft.naming.makes import COMPANY_WORDS
 from tailscope.aircraft.schemas import ModelSummary
-from tailscope.aircraft.search.terms import build_term_weights, join_term, split_runs
+from tailscope.aircraft.search.terms import SEARCH_DATA, build_term_weights, join_term
 
 PREFIX_WEIGHT = 0.02
 # Applied for each group, so that "172 s" prefers the 172S to a 172 with another term S.
@@ -30,6 +30,9 @@ MIN_CORRECTED_LENGTH = 4
 MAX_CORRECTION_COUNT = 25
 MAX_WORD_COUNT = 12
 YEAR_PATTERN = re.compile(r"(19|20)\d\d")
+# A name that is typed without a space before the designator: "cessna172".
+NAME_PATTERN = re.compile(r"[A-Z]{3,}")
+OPTIONAL_WORDS = COMPANY_WORDS.union(SEARCH_DATA["optional_words"])
 
 # By index in ModelIndex.models.
 Weights = dict[int, float]
@@ -71,9 +74,11 @@ class ModelIndex:
         if year:
             words.remove(year)
             yield self._match_words(words), model_year
-        yield self._match_words(split_runs(words)[:MAX_WORD_COUNT]), model_year
+        separated_words = NAME_PATTERN.sub(r" \g<0> ", " ".join(words)).split()
+        yield self._match_words(separated_words[:MAX_WORD_COUNT]), model_year
+        words = [word for word in words if word not in OPTIONAL_WORDS]
+        yield self._match_words(words), model_year
         yield self._match_corrections(words), model_year
-        yield self._match_words([word for word in words if word not in COMPANY_WORDS]), model_year
 
     def _match_term(self, term: str, *, allow_prefix: bool) -> Weights:
         weights = dict(self._postings.get(term, {}))

@@ -100,10 +100,9 @@ def resolve_model(session: Session, make: str, model: str) -> AircraftModel | No
     if designated:
         # "R44 II" contains the designators R44 and R44 II.
         return session.get(AircraftModel, max(designated, key=lambda item: len(item.model)).id)
-    typed_name = normalize_designator(model)
     named = [
         item
         for item in candidates
-        if item.marketing_name and normalize_designator(item.marketing_name) == typed_name
+        if item.marketing_name and normalize_designator(item.marketing_name) in word_groups
     ]
     return session.get(AircraftModel, named[0].id) if len(named) == 1 else None

@@ -11,10 +11,12 @@ from tailscope.aircraft.naming.designs import find_design
 from tailscope.aircraft.schemas import ModelSummary
 
 SEARCH_DATA = read_data_file("search.toml")
-ALIAS_WEIGHT = 0.5
+ALIAS_WEIGHT = 0.4
 REGISTRY_SPELLING_WEIGHT = 0.1
 # "140" names the Cessna 140 more than it names the PA-28-140.
 INNER_TERM_WEIGHT = 0.2
+# "RV-7" names the RV-7 more than it names the RV-7A.
+LEADING_TERM_WEIGHT = 0.7
 
 RUN_PATTERN = re.compile(r"[A-Z]+|[0-9]+")
 DIGITS_BY_NUMERAL = {"II": "2", "III": "3", "IV": "4", "V": "5", "VI": "6", "VII": "7"}
@@ -29,24 +31,25 @@ NOUNS_BY_CONFIGURATION: dict[Configuration, str] = {
 }
 
 
-def split_runs(words: Iterable[str]) -> list[str]:
-    """Split where letters meet digits: "PA28" gives PA and 28."""
-    return RUN_PATTERN.findall(" ".join(words))
-
-
 def join_term(parts: Iterable[str]) -> str:
     """Both typists and the registry confuse the letter O with zero, so terms do too."""
     return "".join(parts).replace("0", "O")
 
 
+def get_position_weight(start: int, end: int, run_count: int) -> float:
+    if start > 0:
+        return INNER_TERM_WEIGHT
+    return LEADING_TERM_WEIGHT if end < run_count else 1
+
+
 @lru_cache(maxsize=4096)
 def list_phrase_terms(phrase: str) -> list[tuple[str, float]]:
     """Return every sequence of runs: "PA-28-181" gives PA, PA28, PA28181, 28, 28181 and 181."""
-    written_runs = split_runs(split_words(phrase))
+    written_runs = RUN_PATTERN.findall(" ".join(split_words(phrase)))
     numeric_runs = [DIGITS_BY_NUMERAL.get(run, run) for run in written_runs]
     return list(
         {
-            (join_term(runs[start:end]), INNER_TERM_WEIGHT if start else 1)
+            (join_term(runs[start:end]), get_position_weight(start, end, len(runs)))
             for runs in {tuple(written_runs), tuple(numeric_runs)}
             for start in range(len(runs))
             for end in range(start + 1, len(runs) + 1)
