@@ -22,7 +22,7 @@ def test_imported_registration_is_served_with_the_release_date(import_files, cli
         "status": "valid",
         "ownerType": "llc",
         "airworthinessClass": "standard",
-        "modeSCode": "A9D99D",
+        "modeSCode": "A9D9E9",
         "expirationDate": "2031-08-31",
         "cancellationDate": None,
         "lastActionDate": "2024-08-12",
@@ -71,7 +71,10 @@ def test_unused_number_shows_its_latest_deregistered_aircraft(import_files, sess
     import_files(build_files(deregistered=rows))
 
     registration = session.get(Registration, "N900XY")
-    assert (registration.status, registration.cancellation_date) == ("deregistered", date(2012, 6, 12))
+    assert (registration.status, registration.cancellation_date) == (
+        "deregistered",
+        date(2012, 6, 12),
+    )
 
 
 def test_comma_and_multibyte_character_do_not_shift_columns(import_files, session):
