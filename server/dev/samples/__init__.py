@@ -9,6 +9,7 @@ from tailscope.settings import Settings
 
 from .directives import load_sample_directives
 from .listings import load_sample_listings
+from .messages import load_sample_thread
 from .registry import load_sample_registry
 
 # In dependency order.
@@ -16,6 +17,7 @@ SAMPLE_LOADERS: list[Callable[[Session, Settings], None]] = [
     load_sample_registry,
     load_sample_directives,
     load_sample_listings,
+    load_sample_thread,
 ]
 
 

@@ -24,6 +24,9 @@ from tailscope.errors import ApiError, ErrorBody, handle_exception
 from tailscope.health import router as health_router
 from tailscope.listings.routes import router as listings_router
 from tailscope.logs import RequestLogMiddleware
+from tailscope.messages.events import EventBroker
+from tailscope.messages.routes import router as messages_router
+from tailscope.messages.websocket import MAX_FRAME_BYTES
 from tailscope.rate_limits import RateLimiter
 from tailscope.scan.queue import ScanQueue
 from tailscope.scan.routes import router as scan_router
@@ -45,6 +48,7 @@ ROUTERS = [
     entitlements_router,
     health_router,
     listings_router,
+    messages_router,
     research_router,
     scan_router,
     traffic_router,
@@ -74,6 +78,7 @@ def create_app(settings: ServerSettings, services: Services) -> FastAPI:
     app.state.services = services
     app.state.session_factory = sessionmaker(engine, expire_on_commit=False)
     app.state.rate_limiter = RateLimiter()
+    app.state.event_broker = EventBroker()
     app.state.traffic_cache = TrafficCache(
         services.traffic_feed, services.clock, app.state.session_factory
     )
@@ -90,4 +95,4 @@ def create_app(settings: ServerSettings, services: Services) -> FastAPI:
 
 def serve_app(app: FastAPI, *, host: str, port: int) -> None:
     # At the info level uvicorn logs query strings.
-    uvicorn.run(app, host=host, port=port, log_level="warning")
+    uvicorn.run(app, host=host, port=port, log_level="warning", ws_max_size=MAX_FRAME_BYTES)

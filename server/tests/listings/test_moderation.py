@@ -1,13 +1,10 @@
-import re
 from concurrent.futures import ThreadPoolExecutor
-from pathlib import Path
 
 import pytest
-from sqlalchemy import text
 
 from tests.listings.factories import SELLER_EMAIL, create_listing
+from tests.moderation import run_documented_sql
 
-MANUAL_PATH = Path(__file__).parents[3] / "docs" / "moderation.md"
 REPORTER_EMAILS = ["first@example.com", "second@example.com", "third@example.com"]
 
 
@@ -25,18 +22,6 @@ def send_reports(client, sign_in):
         return [response.status_code for response in responses]
 
     return send_concurrently
-
-
-def run_documented_sql(session, heading, listing):
-    """Run the SQL block below `heading` in the manual, and return the rows that it selects."""
-    manual = MANUAL_PATH.read_text(encoding="utf-8")
-    script = re.search(rf"# {heading}\n.*?```sql\n(.*?);\n```", manual, re.DOTALL)[1]
-    rows = []
-    for statement in script.split(";"):
-        result = session.execute(text(statement), {"listing_id": listing.id})
-        rows += result.all() if result.returns_rows else []
-    session.commit()
-    return rows
 
 
 @pytest.mark.parametrize(
@@ -100,7 +85,7 @@ def test_documented_review_lists_open_reports(session, send_reports):
     listing = create_listing(session)
     send_reports(listing, REPORTER_EMAILS)
 
-    rows = run_documented_sql(session, "Review reported listings", listing)
+    rows = run_documented_sql(session, "Review reported listings")
 
     assert [(row.id, row.state, row.reason) for row in rows] == [(listing.id, "hidden", "scam")] * 3
 
@@ -112,7 +97,7 @@ def test_documented_restore_is_not_undone_by_the_same_reporters(
     listing = create_listing(session, state=state)
     send_reports(listing, REPORTER_EMAILS)
 
-    run_documented_sql(session, "Restore a listing", listing)
+    run_documented_sql(session, "Restore a listing", listing_id=listing.id)
     send_reports(listing, [*REPORTER_EMAILS, "fourth@example.com"])
 
     assert client.get(f"/listings/{listing.id}").json()["state"] == state
@@ -122,7 +107,7 @@ def test_documented_removal_closes_the_review(session, seller, send_reports):
     listing = create_listing(session)
     send_reports(listing, REPORTER_EMAILS)
 
-    run_documented_sql(session, "Remove a listing", listing)
+    run_documented_sql(session, "Remove a listing", listing_id=listing.id)
 
     assert seller.get_listing(listing.id)["state"] == "removed"
-    assert run_documented_sql(session, "Review reported listings", listing) == []
+    assert run_documented_sql(session, "Review reported listings") == []

@@ -21,6 +21,8 @@ from tailscope.dependencies import (
     DatabaseSession,
 )
 from tailscope.listings.service import delete_seller_photos
+from tailscope.messages.events import CHANGE_EVENT, EventPublisher
+from tailscope.messages.inbox import list_participant_ids
 from tailscope.rate_limits import RateLimit
 
 router = APIRouter(tags=["accounts"])
@@ -101,6 +103,12 @@ async def update_account(body: AccountUpdate, user: CurrentUser) -> Account:
 
 
 @router.delete("/me", status_code=HTTPStatus.NO_CONTENT)
-def delete_account(user: CurrentUser, session: DatabaseSession, settings: AppSettings) -> None:
+def delete_account(
+    user: CurrentUser,
+    session: DatabaseSession,
+    settings: AppSettings,
+    publish_event: EventPublisher,
+) -> None:
+    publish_event(list_participant_ids(session, user), CHANGE_EVENT)
     delete_seller_photos(session, settings, user)
     service.delete_account(session, user)
