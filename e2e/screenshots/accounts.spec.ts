@@ -1,3 +1,4 @@
+import { buildPurchase } from '../../test/fixtures/accounts';
 import {
   becomePaid,
   createUniqueEmail,
@@ -6,7 +7,6 @@ import {
   updateCredentials,
   updateStoreAccount,
 } from '../support/account';
-import { buildPurchase } from '../../test/fixtures/accounts';
 import { SERVER_URL } from '../support/addresses';
 import { captureScreen, expect, failRequests, suspendRequests, test } from '../support/test';
 

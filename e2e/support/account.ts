@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { APP_URL, SERVER_URL } from './addresses';
 import { STORE_ACCOUNT_KEY } from '../../dev/billing.fake';
 import { CREDENTIALS_KEY, emptyCredentials } from '../../src/core/accounts/credentials';
 import { buildPurchase, buildSession, buildStoreAccount } from '../../test/fixtures/accounts';
-import { APP_URL, SERVER_URL } from './addresses';
 
 // signIn, becomePaid and the update functions take effect at the next page.goto or page.reload.
 

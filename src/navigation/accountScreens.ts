@@ -1,10 +1,10 @@
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 
 import { PaywallScreen } from '@/screens/paywall/PaywallScreen';
-import { SignInScreen } from '@/screens/signIn/SignInScreen';
 import { DataSourcesScreen } from '@/screens/profile/DataSourcesScreen';
 import { PrivacyScreen, TermsScreen } from '@/screens/profile/LegalScreens';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
+import { SignInScreen } from '@/screens/signIn/SignInScreen';
 
 // Not a native modal: while one is closing, iOS cannot present the sheet that the user asked for.
 const accessScreenOptions: NativeStackNavigationOptions = {

@@ -1,8 +1,8 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
-import type { SecureStorage } from '../services/secureStorage';
 import { loadCredentials, saveCredentials, type Credentials } from './credentials';
 import { evaluateEntitlement, type Entitlement } from './entitlement';
+import type { SecureStorage } from '../services/secureStorage';
 
 export type AccessScreen = 'SignIn' | 'Paywall';
 export type AccessRequest = { onGranted?: () => void };

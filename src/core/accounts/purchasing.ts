@@ -1,6 +1,6 @@
-import type { BillingService, PlanId, StoreEntitlement } from '../services/billing';
 import type { AccountStore } from './accountStore';
 import { refreshSession, verifyPurchase } from './synchronization';
+import type { BillingService, PlanId, StoreEntitlement } from '../services/billing';
 
 export type PurchaseOutcome =
   | 'unlocked'

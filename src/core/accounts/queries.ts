@@ -15,9 +15,9 @@ import {
   type CodeVerification,
 } from '../api/generated';
 import { useServices } from '../services';
-import type { Plan, PlanId } from '../services/billing';
 import { useAccountStore } from './hooks';
 import { purchasePlan, restorePurchase, type PurchaseOutcome } from './purchasing';
+import type { Plan, PlanId } from '../services/billing';
 
 export function useSendCodeMutation(): UseMutationResult<void, Error, CodeRequest> {
   return useMutation({ mutationFn: (request: CodeRequest) => sendSignInCode(request) });

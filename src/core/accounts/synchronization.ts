@@ -1,9 +1,9 @@
+import type { AccessScreen, AccountStore } from './accountStore';
+import type { Purchase } from './credentials';
 import type { Authorization } from '../api/client';
 import { createEntitlementToken, endSession, getAccount } from '../api/generated';
 import { getProblem } from '../api/problem';
 import type { BillingService, StoreEntitlement } from '../services/billing';
-import type { AccessScreen, AccountStore } from './accountStore';
-import type { Purchase } from './credentials';
 
 /** Exchanges the receipt for a token. Resolves to null if the server refuses the receipt. */
 export async function verifyPurchase({

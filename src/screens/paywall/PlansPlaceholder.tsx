@@ -22,7 +22,7 @@ export function PlansPlaceholder({ query }: { query: Query<Plan[]> }): ReactNode
           tone="neutral"
           icon="store-off-outline"
           title="Subscriptions aren’t sold in this version"
-          message={`If Pro was added to your account, ${isSignedIn ? 'tap Restore' : 'sign in'} to use it.`}
+          message={`If Pro was added to your account, ${isSignedIn ? 'tap Restore' : 'sign in'}.`}
         />
         {!isSignedIn && <Button label="Sign in" onPress={() => requireSignIn()} />}
       </>
