@@ -37,7 +37,7 @@ def open_archive(path: Path) -> Iterator[ZipFile]:
     try:
         with ZipFile(path) as archive:
             yield archive
-    except (BadZipFile, EOFError, zlib.error) as error:
+    except (BadZipFile, EOFError, NotImplementedError, zlib.error) as error:
         raise DataImportError(f"{path.name} is not a complete ZIP archive: {error}") from error
 
 

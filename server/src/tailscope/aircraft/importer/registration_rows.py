@@ -9,7 +9,7 @@ from collections import Counter, defaultdict
 from collections.abc import Collection, Iterable, Iterator, Mapping
 from datetime import date
 from functools import cache, lru_cache
-from itertools import chain, count, islice, pairwise
+from itertools import count, islice
 from operator import attrgetter
 
 from sqlalchemy.orm import Session
@@ -26,27 +26,23 @@ from tailscope.aircraft.models import Registration
 from tailscope.aircraft.tail_numbers import is_valid_tail_number
 from tailscope.datasets.importing import DataImportError
 
-BATCH_SIZE = 200
+BATCH_SIZE = 500
 YEARS = {str(year): year for year in range(1900, 2100)}
 
 COLUMNS = Registration.__table__.columns.keys()
 # A row has "" for null, because the driver binds None several times slower than a string.
-ROW_SQL = "(" + ", ".join("nullif(?, '')" for _ in COLUMNS) + ")"
+PLACEHOLDERS = ", ".join("nullif(?, '')" for _ in COLUMNS)
+# Of a tail number's records, the current one is kept, or else the latest.
 PRECEDENCE_SQL = """(
     {0}.status != 'deregistered', coalesce({0}.cancellation_date, {0}.last_action_date, '')
 )"""
+INSERT_SQL = f"""
+    INSERT INTO {Registration.__table__} VALUES ({PLACEHOLDERS})
+    ON CONFLICT DO UPDATE SET {", ".join(f"{name} = excluded.{name}" for name in COLUMNS[1:])}
+    WHERE {PRECEDENCE_SQL.format("excluded")} >= {PRECEDENCE_SQL.format("registrations")}
+"""
 
 RegistrationRow = tuple[str | int, ...]
-
-
-@cache
-def build_insert_sql(row_count: int) -> str:
-    """Of a tail number's records, the statement keeps the current one, or else the latest."""
-    return f"""
-        INSERT INTO {Registration.__table__} VALUES {", ".join([ROW_SQL] * row_count)}
-        ON CONFLICT DO UPDATE SET {", ".join(f"{name} = excluded.{name}" for name in COLUMNS[1:])}
-        WHERE {PRECEDENCE_SQL.format("excluded")} >= {PRECEDENCE_SQL.format("registrations")}
-    """
 
 
 @cache
@@ -89,7 +85,7 @@ class RegistrationWriter:
         connection = session.connection()
         rows = map(self._build_row, records)
         while batch := list(islice(rows, BATCH_SIZE)):
-            connection.exec_driver_sql(build_insert_sql(len(batch)), tuple(chain(*batch)))
+            connection.exec_driver_sql(INSERT_SQL, batch)
 
     def count_variants(self) -> Counter[ModelVariant]:
         indexes = self._indexes_by_variant

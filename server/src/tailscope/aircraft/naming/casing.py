@@ -1,6 +1,7 @@
 """Restores the case of names, which the registry writes in capitals."""
 
 import re
+from functools import lru_cache
 
 from tailscope.aircraft.naming.data_files import read_data_file
 
@@ -19,6 +20,7 @@ def format_word(word: str) -> str:
     return word if is_abbreviation else word.capitalize()
 
 
+@lru_cache(maxsize=1024)
 def format_name(text: str) -> str:
     """Capitalize words and keep designators: "R22  BETA" gives "R22 Beta"."""
     return WORD_PATTERN.sub(lambda match: format_word(match[0]), " ".join(text.split()))

@@ -1,6 +1,7 @@
 """Recognizes manufacturers in the registry's MFR and KIT MFR columns."""
 
 import re
+from functools import lru_cache
 
 from tailscope.aircraft.identifiers import normalize_designator, split_words
 from tailscope.aircraft.naming.casing import format_name
@@ -10,7 +11,7 @@ WORDS = read_data_file("words.toml")
 COMPANY_WORDS = frozenset(WORDS["legal_forms"] + WORDS["trade_words"])
 LEGAL_FORM_PATTERN = re.compile(rf"[ &]+({'|'.join(WORDS['legal_forms'])})\b.*")
 # A rebuilder follows the original maker: "PIPER/DOE JOHN", "FAIRCHILD(HOWARD)".
-REBUILDER_PATTERN = re.compile(r" *(/|\((?!PTY|PVT)).*")
+REBUILDER_PATTERN = re.compile(r"[/(](?!PTY|PVT).*")
 # A middle initial or a generational suffix: "DOE JOHN Q", "JOHN Q DOE", "DOE JOHN JR".
 PERSONAL_NAME_PATTERN = re.compile(r"\w{2,} (\w+ )?([A-Z]|JR|SR)( \w+)?")
 MAKES_BY_SPELLING: dict[str, str] = {
@@ -21,13 +22,14 @@ MAKES_BY_SPELLING: dict[str, str] = {
 
 
 def remove_rebuilder(registry_make: str) -> str:
-    return REBUILDER_PATTERN.sub("", registry_make)
+    return REBUILDER_PATTERN.sub("", registry_make).rstrip()
 
 
 def get_trade_name(registry_make: str) -> str:
     return remove_rebuilder(registry_make).rpartition(" DBA ")[2].replace(".", "")
 
 
+@lru_cache(maxsize=1024)
 def find_listed_make(registry_make: str, *, is_manufacturer: bool = False) -> str | None:
     """Return the make in makes.toml with the longest spelling that starts `registry_make`.
 
