@@ -120,3 +120,27 @@ test('my listings @dense', async ({ page, createUser }) => {
   await pressButton(page, 'Edit');
   await captureWithText(page, 'Cover', 'listing-editor-existing');
 });
+
+test('saved listings @dense', async ({ page, createUser }) => {
+  const seller = await createUser();
+  const changesByYear = {
+    2001: { priceUsd: 225_000 },
+    2002: { state: 'sold' },
+    2003: { state: 'draft' },
+  };
+  const listingIdsByYear = {};
+  for (const year of Object.keys(changesByYear)) {
+    listingIdsByYear[year] = await seller.publishListing({ year: Number(year) });
+  }
+  await page.goto('/saved');
+  await page.getByRole('radio', { name: 'Listings' }).click();
+  await captureWithText(page, 'No saved listings', 'saved-listings-empty');
+
+  await pressButton(page, 'Browse Classifieds');
+  for (const [year, changes] of Object.entries(changesByYear).reverse()) {
+    await pressButton(page, `Save ${year} Cessna 172S Skyhawk`);
+    await seller.updateListing(listingIdsByYear[year], changes);
+  }
+  await page.getByRole('tab', { name: 'Saved' }).click();
+  await captureWithText(page, 'Down $15,000', 'saved-listings');
+});

@@ -1,12 +1,13 @@
 import { replaceEqualDeep, type UseQueryResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
 
 import type { ListingSummary } from '@/core/api/generated';
 import { useListingSummariesQuery } from '@/core/listings/queries';
 
-import { useRecord, useUpdateRecord } from './recordHooks';
+import { useRecord, useRecordList, useUpdateRecord } from './recordHooks';
 import { createRecordStore } from './recordStore';
+import { sortRecords, type SortedRecords } from './sortedRecords';
 
 const snapshotSchema: z.ZodType<ListingSummary> = z.object({
   id: z.string(),
@@ -58,25 +59,31 @@ export function useSavedListing(listingId: string): SavedListing | null {
   return useRecord(savedListingStore, listingId).data ?? null;
 }
 
+export function useSavedListings(): SortedRecords<SavedListing> {
+  return sortRecords(useRecordList(savedListingStore), ({ savedAt }) => savedAt);
+}
+
 /** Fetches the current state of `savedListings` and stores each change on the device. */
 export function useSavedListingsRefresh(
   savedListings: SavedListing[],
+  isEnabled: boolean,
 ): UseQueryResult<ListingSummary[]> {
-  const query = useListingSummariesQuery(savedListings.map(({ listing }) => listing.id));
+  const listingIds = savedListings.map(({ listing }) => listing.id);
+  const query = useListingSummariesQuery(listingIds, isEnabled);
   const { mutate: updateRecord } = useUpdateRecord(savedListingStore);
-  const summaries = query.data;
-  useEffect(() => {
-    if (!summaries) return;
-    for (const { listing, isAvailable } of savedListings) {
-      const summary = summaries.find(({ id }) => id === listing.id);
-      const previous = { listing, isAvailable };
-      const current = {
-        listing: summary ? snapshotSchema.parse(summary) : listing,
-        isAvailable: summary !== undefined,
-      };
-      if (replaceEqualDeep(previous, current) === previous) continue;
-      updateRecord({ id: listing.id, update: (stored) => stored && { ...stored, ...current } });
+  const storeChanges = useEffectEvent((summaries: ListingSummary[]) => {
+    for (const saved of savedListings) {
+      const summary = summaries.find(({ id }) => id === saved.listing.id);
+      const current = summary
+        ? { ...saved, isAvailable: true, listing: snapshotSchema.parse(summary) }
+        : { ...saved, isAvailable: false };
+      // replaceEqualDeep returns its first argument if the two are deeply equal.
+      if (replaceEqualDeep(saved, current) === saved) continue;
+      updateRecord({ id: saved.listing.id, update: (stored) => stored && current });
     }
-  }, [savedListings, summaries, updateRecord]);
+  });
+  useEffect(() => {
+    if (query.data) storeChanges(query.data);
+  }, [query.data]);
   return query;
 }

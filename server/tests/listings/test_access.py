@@ -77,6 +77,10 @@ def test_visibility_of_a_listing_and_its_photos(
         assert client.get(url, headers=seller.headers).status_code == 200
 
 
+def test_malformed_id_is_not_found(client):
+    assert client.get("/listings/00000000-00").status_code == 404
+
+
 def test_own_listings_exclude_other_sellers(client, session, seller):
     own_listing = create_listing(session, state="draft")
     create_listing(session, "other@example.com")

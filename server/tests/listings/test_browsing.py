@@ -11,7 +11,7 @@ def listings(session, clock):
     """Four active listings, newest first, and two that are not for sale."""
     create_model(session, "Cessna", "172N", family="Cessna 172")
     create_model(session, "Cessna", "172S", family="Cessna 172")
-    create_model(session, "Piper", "PA-28-181")
+    create_model(session, "Piper", "PA-28-181", family="Piper PA-28")
     create_listing(session, state="sold")
     create_listing(session, state="draft")
     rows = [

@@ -75,7 +75,10 @@ export function useOwnListingsQuery(): UseQueryResult<ListingSummary[]> {
 }
 
 /** Omits the listings that were deleted, unpublished or hidden. */
-export function useListingSummariesQuery(listingIds: string[]): UseQueryResult<ListingSummary[]> {
+export function useListingSummariesQuery(
+  listingIds: string[],
+  isEnabled: boolean,
+): UseQueryResult<ListingSummary[]> {
   return useQuery({
     queryKey: [LISTINGS_KEY, 'summaries', listingIds],
     queryFn: async ({ signal }) => {
@@ -86,6 +89,7 @@ export function useListingSummariesQuery(listingIds: string[]): UseQueryResult<L
       }
       return summaries;
     },
+    enabled: isEnabled,
     staleTime: 0,
     // The result is written to the device, where an old one would replace newer data.
     gcTime: 0,

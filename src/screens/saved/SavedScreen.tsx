@@ -6,10 +6,12 @@ import { SegmentedControl } from '@/ui/SegmentedControl';
 import { spacing } from '@/ui/theme';
 
 import { SavedAircraftList } from './SavedAircraftList';
+import { SavedListingList } from './SavedListingList';
 import { SavedReportList } from './SavedReportList';
 
 const segments = [
   { value: 'aircraft', label: 'Aircraft' },
+  { value: 'listings', label: 'Listings' },
   { value: 'reports', label: 'Reports' },
 ] as const;
 
@@ -26,6 +28,7 @@ export function SavedScreen(): ReactNode {
         />
       </View>
       {segment === 'aircraft' && <SavedAircraftList />}
+      {segment === 'listings' && <SavedListingList />}
       {segment === 'reports' && <SavedReportList />}
     </TabScreen>
   );

@@ -66,7 +66,9 @@ def get_listing_page(session: Session, query: ListingQuery) -> ListingPage:
         column.asc() if is_ascending else column.desc() for column in (sort_column, Listing.id)
     ]
     # The extra row shows whether another page follows.
-    statement = LISTINGS_WITH_PHOTOS.where(*conditions).order_by(*order).limit(query.limit + 1)
+    page_ids = select(Listing.id).where(*conditions).order_by(*order).limit(query.limit + 1)
+    # The subquery sorts index entries, so only the rows of this page are read from the table.
+    statement = LISTINGS_WITH_PHOTOS.where(Listing.id.in_(page_ids)).order_by(*order)
     listings = session.scalars(statement).all()
 
     next_cursor = None

@@ -33,20 +33,26 @@ def get_facets(session: Session) -> ListingFacets:
     )
 
     facets_by_key: dict[tuple[str, str | None], ListingFacet] = {}
+    model_keys = set()
     for listing, designator, listing_count in rows:
-        models_by_key = {None: None, listing.model_key: designator}
+        model_keys.add((listing.make_key, listing.model_key))
+        # A group counts toward its make (None), its model and its family.
+        names_by_key = {None: None, listing.model_key: designator}
         if listing.family:
-            models_by_key[listing.family_key] = get_family_name(listing.make, listing.family)
-        for key, model in models_by_key.items():
-            facet = facets_by_key.setdefault(
-                (listing.make_key, key),
-                ListingFacet(make=listing.make, model=model, is_family=False, listing_count=0),
-            )
-            facet.listing_count += listing_count
-            facet.is_family |= key not in (None, listing.model_key)
+            names_by_key[listing.family_key] = get_family_name(listing.make, listing.family)
+        for key, name in names_by_key.items():
+            if facet := facets_by_key.get((listing.make_key, key)):
+                facet.listing_count += listing_count
+                facet.is_family = key is not None
+            else:
+                facets_by_key[listing.make_key, key] = ListingFacet(
+                    make=listing.make, model=name, is_family=False, listing_count=listing_count
+                )
 
-    facets = facets_by_key.values()
     return ListingFacets(
-        makes=sort_facets(facet for facet in facets if facet.model is None),
-        models=sort_facets(facet for facet in facets if facet.model is not None),
+        makes=sort_facets(facet for facet in facets_by_key.values() if facet.model is None),
+        # A family with one model for sale is omitted, because it would repeat that model.
+        models=sort_facets(
+            facet for key, facet in facets_by_key.items() if facet.is_family or key in model_keys
+        ),
     )

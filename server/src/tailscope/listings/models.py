@@ -16,6 +16,8 @@ ListingAbuseReason = Literal["scam", "inaccurate", "unavailable", "offensive", "
 PUBLIC_STATES: tuple[ListingState, ...] = ("active", "sold")
 MODERATED_STATES: tuple[ListingState, ...] = ("hidden", "removed")
 
+KEY_COLUMNS = ("make_key", "model_key", "family_key")
+
 
 class ListingPhoto(Base):
     __tablename__ = "listing_photos"
@@ -31,20 +33,12 @@ class ListingPhoto(Base):
 class Listing(Base):
     __tablename__ = "listings"
     __table_args__ = (
-        # The trailing columns of the browsing indexes evaluate filters without reading the row.
-        Index("ix_listings_newest", "state", "published_at", "id", "price_usd", "year"),
-        Index("ix_listings_price", "state", "price_usd", "id", "year"),
+        # Each browsing index has every filtered column, so that no query plan reads table rows.
         Index(
-            "ix_listings_make",
-            "state",
-            "make_key",
-            "model_key",
-            "family_key",
-            "year",
-            "price_usd",
-            "published_at",
-            "id",
+            "ix_listings_newest", "state", "published_at", "id", "price_usd", "year", *KEY_COLUMNS
         ),
+        Index("ix_listings_price", "state", "price_usd", "id", "year", *KEY_COLUMNS),
+        Index("ix_listings_make", "state", *KEY_COLUMNS, "year", "price_usd", "published_at", "id"),
         Index("ix_listings_model_comparables", "model_id", "year"),
         Index("ix_listings_family_comparables", "family", "year"),
     )

@@ -6,6 +6,7 @@ from uuid import UUID
 from fastapi import APIRouter, Depends, Query, UploadFile
 from fastapi.responses import FileResponse
 from limits import RateLimitItemPerHour
+from pydantic import StringConstraints
 
 from tailscope.accounts.dependencies import CurrentUser, OptionalUser
 from tailscope.dependencies import AppRateLimiter, AppSettings, CurrentTime, DatabaseSession
@@ -52,18 +53,22 @@ REPORTS_PER_USER = RateLimit(
     message="You’ve sent too many reports. Try again in an hour.",
 )
 
+# Not a UUID type, so that a truncated link gets the same reply as a deleted listing.
+ListingId = Annotated[str, StringConstraints(max_length=100, to_lower=True)]
+
 
 def get_visible_listing(
-    listing_id: UUID, viewer: OptionalUser, session: DatabaseSession
+    listing_id: ListingId, viewer: OptionalUser, session: DatabaseSession
 ) -> Listing:
-    return service.get_visible_listing(session, str(listing_id), viewer)
+    return service.get_visible_listing(session, listing_id, viewer)
 
 
-def get_own_listing(listing_id: UUID, user: CurrentUser, session: DatabaseSession) -> Listing:
-    return service.get_own_listing(session, str(listing_id), user)
+def get_own_listing(listing_id: ListingId, user: CurrentUser, session: DatabaseSession) -> Listing:
+    return service.get_own_listing(session, listing_id, user)
 
 
 async def acquire_upload_slot() -> AsyncIterator[None]:
+    """FastAPI's max_concurrency limits how many requests are inside this dependency."""
     yield
 
 

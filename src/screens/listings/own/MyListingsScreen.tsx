@@ -44,7 +44,7 @@ function OwnListings({ userId }: { userId: number }): ReactNode {
         keyExtractor={(listing) => listing.id}
         renderItem={({ item }) => (
           <View style={styles.item}>
-            <OwnListingCard listing={item} userId={userId} />
+            <OwnListingCard key={item.id} listing={item} userId={userId} />
           </View>
         )}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { ListingRow } from '@/components/ListingRow';
 import { ListingStateBadge } from '@/components/ListingStateBadge';
 import { deleteListing, updateListing, type ListingSummary } from '@/core/api/generated';
 import { getProblem } from '@/core/api/problem';
@@ -14,8 +15,8 @@ import { CardList } from '@/ui/Card';
 import { Column, Row } from '@/ui/Stack';
 import { spacing } from '@/ui/theme';
 import { useShowToast } from '@/ui/Toast';
+import { Touchable } from '@/ui/Touchable';
 
-import { ListingRow } from '../ListingRow';
 import { ModerationNotice } from '../ModerationNotice';
 
 type OwnListingCardProps = { listing: ListingSummary; userId: number };
@@ -52,7 +53,9 @@ export function OwnListingCard({ listing, userId }: OwnListingCardProps): ReactN
 
   return (
     <CardList>
-      <ListingRow listing={listing} badges={<ListingStateBadge state={listing.state} />} />
+      <Touchable onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}>
+        <ListingRow listing={listing} badges={<ListingStateBadge state={listing.state} />} />
+      </Touchable>
       {isModerated(listing.state) && (
         <Column padding="md">
           <ModerationNotice listingId={listing.id} />

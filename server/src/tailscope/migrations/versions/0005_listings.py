@@ -6,6 +6,8 @@ from alembic import op
 revision = "0005"
 down_revision = "0004"
 
+KEY_COLUMNS = ("make_key", "model_key", "family_key")
+
 
 def upgrade() -> None:
     op.create_table(
@@ -40,18 +42,12 @@ def upgrade() -> None:
         sa.Column("updated_at", sa.DateTime(), nullable=False),
         sa.Column("published_at", sa.DateTime(), nullable=True),
         sa.Column("description", sa.String(), nullable=False),
-        sa.Index("ix_listings_newest", "state", "published_at", "id", "price_usd", "year"),
-        sa.Index("ix_listings_price", "state", "price_usd", "id", "year"),
         sa.Index(
-            "ix_listings_make",
-            "state",
-            "make_key",
-            "model_key",
-            "family_key",
-            "year",
-            "price_usd",
-            "published_at",
-            "id",
+            "ix_listings_newest", "state", "published_at", "id", "price_usd", "year", *KEY_COLUMNS
+        ),
+        sa.Index("ix_listings_price", "state", "price_usd", "id", "year", *KEY_COLUMNS),
+        sa.Index(
+            "ix_listings_make", "state", *KEY_COLUMNS, "year", "price_usd", "published_at", "id"
         ),
         sa.Index("ix_listings_model_comparables", "model_id", "year"),
         sa.Index("ix_listings_family_comparables", "family", "year"),
