@@ -11,8 +11,9 @@ import { TabScreen } from '@/components/TabScreen';
 import type { DirectiveListItem } from '@/core/api/generated';
 import { describeDataset } from '@/core/datasets';
 import { useDirectiveSearchQuery, type DirectiveSearchQuery } from '@/core/directives/queries';
+import { hasSearchText } from '@/core/directives/search';
 import { AddToReportButton } from '@/screens/report/AddToReportButton';
-import { CardListItem } from '@/ui/Card';
+import { CardListItem, Divider } from '@/ui/Card';
 import { PullToRefresh } from '@/ui/PullToRefresh';
 import { ListSkeleton } from '@/ui/Skeleton';
 import { Column } from '@/ui/Stack';
@@ -20,6 +21,7 @@ import { Text } from '@/ui/Text';
 import { spacing } from '@/ui/theme';
 
 import { ResultsHeader } from './ResultsHeader';
+import { SavedAircraftSection } from './SavedAircraftSection';
 import { SearchForm } from './SearchForm';
 import { useDirectiveSearch } from './useDirectiveSearch';
 
@@ -62,6 +64,7 @@ export function DirectivesScreen(): ReactNode {
         ListHeaderComponent={
           <Column gap="md">
             <SearchForm {...state} />
+            {!hasSearchText(state.search) && <SavedAircraftSection />}
             <QueryState query={query} skeleton={<ListSkeleton />} />
             {firstPage && <DatasetNotice dataset={firstPage.dataset} />}
             {firstPage && <ResultsHeader page={firstPage} {...state} />}
@@ -80,6 +83,7 @@ export function DirectivesScreen(): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
+      <Divider />
       <Column padding="xs">
         {firstPage && (
           <Text variant="footnote" color="textSecondary" align="center">
