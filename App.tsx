@@ -13,6 +13,7 @@ import { createAuthorization } from '@/core/accounts/synchronization';
 import { setAuthorization, setServerUrl } from '@/core/api/client';
 import { createQueryClient } from '@/core/api/queryClient';
 import { watchDeviceState } from '@/core/deviceState';
+import { useLiveUpdates } from '@/core/messages/useLiveUpdates';
 import { ServicesContext, useServices, type Services } from '@/core/services';
 import { persistLookups } from '@/db/lookupCache';
 import { AppNavigation } from '@/navigation/AppNavigation';
@@ -53,6 +54,12 @@ function AuthorizationProvider({ children }: { children: ReactNode }): ReactNode
   return <AccountProvider store={store}>{children}</AccountProvider>;
 }
 
+/** A component of its own, so that a change of connectivity does not render the navigator. */
+function LiveUpdates(): null {
+  useLiveUpdates();
+  return null;
+}
+
 export function App({ services }: { services: Services }): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   // A layout effect runs before the passive effects in which descendants start their requests.
@@ -68,6 +75,7 @@ export function App({ services }: { services: Services }): ReactNode {
                 <StatusBar style="auto" />
                 <AuthorizationProvider>
                   <AppNavigation />
+                  <LiveUpdates />
                 </AuthorizationProvider>
               </QueryProvider>
             </ToastProvider>

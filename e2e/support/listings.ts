@@ -16,8 +16,8 @@ async function getSamplePhoto(request, number) {
 }
 
 /** A new user who acts through the API. */
-async function createApiUser(request) {
-  const account = { email: createUniqueEmail(), displayName: 'Test Seller' };
+async function createApiUser(request, displayName) {
+  const account = { email: createUniqueEmail(), displayName };
   const response = await request.post(`${SERVER_URL}/dev/sign-in`, { data: account });
   const headers = { Authorization: `Bearer ${(await response.json()).token}` };
 
@@ -61,8 +61,8 @@ async function createApiUser(request) {
 export const test = baseTest.extend({
   createUser: async ({ request }, runTest) => {
     const users = [];
-    await runTest(async () => {
-      users.push(await createApiUser(request));
+    await runTest(async (displayName = 'Test Seller') => {
+      users.push(await createApiUser(request, displayName));
       return users.at(-1);
     });
     for (const user of users) await user.sendRequest('DELETE', '/me');

@@ -34,13 +34,21 @@ export function ListingPhoto({ url, needsSession, contentFit }: ListingPhotoProp
   );
 }
 
-type ListingThumbnailProps = { listing: Pick<ListingSummary, 'thumbnailUrl' | 'state'> };
+type ListingThumbnailProps = {
+  /** Null for a listing that is no longer available. */
+  listing: Pick<ListingSummary, 'thumbnailUrl' | 'state'> | null;
+  isCompact?: boolean;
+};
 
 /** A listing's first photo, at the size for a row. */
-export function ListingThumbnail({ listing }: ListingThumbnailProps): ReactNode {
+export function ListingThumbnail({ listing, isCompact }: ListingThumbnailProps): ReactNode {
+  const styles = useStyles();
   return (
-    <Column style={useStyles().thumbnail}>
-      <ListingPhoto url={listing.thumbnailUrl} needsSession={!isPublic(listing.state)} />
+    <Column style={[styles.thumbnail, isCompact && styles.compactThumbnail]}>
+      <ListingPhoto
+        url={listing?.thumbnailUrl ?? null}
+        needsSession={listing !== null && !isPublic(listing.state)}
+      />
     </Column>
   );
 }
@@ -54,4 +62,5 @@ const useStyles = createStyles((colors) => ({
     overflow: 'hidden',
     backgroundColor: colors.fill,
   },
+  compactThumbnail: { width: 64, height: 48 },
 }));

@@ -8,6 +8,7 @@ import { aircraftScreens } from './aircraftScreens';
 import { directiveScreens } from './directiveScreens';
 import { defaultHeaderOptions } from './headerOptions';
 import { listingScreens } from './listingScreens';
+import { messageScreens } from './messageScreens';
 import { reportScreens } from './reportScreens';
 import { researchScreens } from './researchScreens';
 import { scanScreens } from './scanScreens';
@@ -41,6 +42,7 @@ export const RootStack = createNativeStackNavigator({
         ...reportScreens,
         ...researchScreens,
         ...listingScreens,
+        ...messageScreens,
       },
     },
   },

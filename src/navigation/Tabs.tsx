@@ -4,6 +4,8 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 
+import { appendUnreadCount, formatBadgeCount } from '@/core/messages/format';
+import { useUnreadCount } from '@/core/messages/queries';
 import { DirectivesScreen } from '@/screens/directives/DirectivesScreen';
 import { ClassifiedsScreen } from '@/screens/listings/classifieds/ClassifiedsScreen';
 import { RadarScreen } from '@/screens/radar/RadarScreen';
@@ -27,6 +29,16 @@ function getColorOptions(scheme: Scheme): BottomTabNavigationOptions {
     tabBarActiveTintColor: colors.accent,
     tabBarInactiveTintColor: colors.textSecondary,
     tabBarStyle: { backgroundColor: colors.surface, borderTopColor: colors.border },
+  };
+}
+
+function getBadgeOptions(label: string, unreadCount: number): BottomTabNavigationOptions {
+  if (unreadCount === 0) return {};
+  const { primary, onPrimary } = colorsByScheme.light;
+  return {
+    tabBarBadge: formatBadgeCount(unreadCount),
+    tabBarBadgeStyle: { backgroundColor: primary, color: onPrimary, fontFamily: fonts.semibold },
+    tabBarAccessibilityLabel: appendUnreadCount(label, unreadCount),
   };
 }
 
@@ -55,4 +67,13 @@ export const Tabs = createBottomTabNavigator({
     },
     Saved: { screen: SavedScreen, linking: 'saved', options: getIconOptions('bookmark-outline') },
   },
+}).with(function TabsWithBadge({ Navigator }) {
+  const unreadCount = useUnreadCount();
+  return (
+    <Navigator
+      screenOptions={({ route }) =>
+        route.name === 'Classifieds' ? getBadgeOptions(route.name, unreadCount) : {}
+      }
+    />
+  );
 });

@@ -39,11 +39,17 @@ def test_reading_notifies_the_readers_devices(seller, thread_id):
 
 @pytest.mark.parametrize(
     ("method", "path"),
-    [("PUT", "/threads/{id}/block"), ("DELETE", "/threads/{id}/block"), ("DELETE", "/me")],
+    [
+        ("PUT", "/threads/{thread_id}/block"),
+        ("DELETE", "/threads/{thread_id}/block"),
+        ("PATCH", "/listings/{listing_id}"),
+        ("DELETE", "/listings/{listing_id}"),
+        ("DELETE", "/me"),
+    ],
 )
-def test_change_notifies_the_other_participant(buyer, seller, thread_id, method, path):
+def test_change_notifies_the_other_participant(buyer, seller, listing, thread_id, method, path):
     with buyer.open_socket() as socket:
-        seller.send_request(method, path.format(id=thread_id))
+        seller.send_request(method, path.format(thread_id=thread_id, listing_id=listing.id), {})
 
         assert socket.receive_json() == {"type": "change"}
 

@@ -22,6 +22,7 @@ import {
   type ListingSummary,
   type ListListingsParams,
 } from '../api/generated';
+import { listUniqueItems } from '../api/pages';
 import { listingLimits } from './limits';
 
 /** The first element of the key of every query that a change to a listing can affect. */
@@ -29,13 +30,8 @@ export const LISTINGS_KEY = 'listings';
 
 type ListingResults = { listings: ListingSummary[]; totalCount: number };
 
-/** A listing whose price changes between two requests can be on both pages. It is kept once. */
-function mergePages({ pages }: InfiniteData<ListingPage>): ListingResults {
-  const listings = pages.flatMap((page) => page.items);
-  return {
-    listings: [...new Map(listings.map((listing) => [listing.id, listing])).values()],
-    totalCount: pages.at(-1)?.totalCount ?? 0,
-  };
+function mergePages(data: InfiniteData<ListingPage>): ListingResults {
+  return { listings: listUniqueItems(data), totalCount: data.pages.at(-1)?.totalCount ?? 0 };
 }
 
 export function useListingsQuery(

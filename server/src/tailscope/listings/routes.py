@@ -28,6 +28,8 @@ from tailscope.listings.schemas import (
     ListingSummary,
     ListingUpdate,
 )
+from tailscope.messages.events import CHANGE_EVENT, EventPublisher
+from tailscope.messages.inbox import list_listing_participant_ids
 from tailscope.rate_limits import RateLimit
 
 router = APIRouter(tags=["listings"])
@@ -129,15 +131,23 @@ def update_listing(
     session: DatabaseSession,
     settings: AppSettings,
     rate_limiter: AppRateLimiter,
+    publish_event: EventPublisher,
     now: CurrentTime,
 ) -> ListingDetail:
     rate_limiter.enforce_limit(CHANGES_PER_USER, str(listing.seller_id))
     service.update_listing(session, settings, listing, body, now=now)
+    publish_event(list_listing_participant_ids(session, listing), CHANGE_EVENT)
     return describe_listing(session, listing, listing.seller, now=now)
 
 
 @router.delete("/listings/{listing_id}", status_code=HTTPStatus.NO_CONTENT)
-def delete_listing(listing: OwnListing, session: DatabaseSession, settings: AppSettings) -> None:
+def delete_listing(
+    listing: OwnListing,
+    session: DatabaseSession,
+    settings: AppSettings,
+    publish_event: EventPublisher,
+) -> None:
+    publish_event(list_listing_participant_ids(session, listing), CHANGE_EVENT)
     service.delete_listing(session, settings, listing)
 
 

@@ -39,6 +39,12 @@ def list_participant_ids(session: Session, user: User) -> set[int]:
     return {user.id}.union(*(thread.participant_ids for thread in threads))
 
 
+def list_listing_participant_ids(session: Session, listing: Listing) -> set[int]:
+    """Return the ids of the seller of `listing` and of everyone with a thread about it."""
+    buyer_ids = session.scalars(select(Thread.buyer_id).where(Thread.listing_id == listing.id))
+    return {listing.seller_id, *buyer_ids}
+
+
 def build_summary(thread: Thread, viewer: User, blocks: Blocks, unread_count: int) -> ThreadSummary:
     is_seller = viewer.id == thread.seller_id
     listing = thread.listing

@@ -6,6 +6,7 @@ import { useRequireSignIn } from '@/core/accounts/hooks';
 import { parseFilters, type ListingFilters, type ListingSort } from '@/core/listings/filters';
 import { IconButton } from '@/ui/IconButton';
 
+import { InboxButton } from '../../messages/InboxButton';
 import { FilterBar } from './FilterBar';
 import { ListingResults } from './ListingResults';
 
@@ -29,7 +30,12 @@ export function ClassifiedsScreen({
   return (
     <TabScreen
       title="Classifieds"
-      actions={<IconButton icon="plus" label="Sell an aircraft" onPress={openEditor} />}
+      actions={
+        <>
+          <IconButton icon="plus" label="Sell an aircraft" onPress={openEditor} />
+          <InboxButton />
+        </>
+      }
     >
       <FilterBar
         params={params}

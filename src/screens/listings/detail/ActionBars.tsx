@@ -7,20 +7,23 @@ import { Button } from '@/ui/Button';
 import { BottomBar } from '@/ui/Screen';
 import { Row } from '@/ui/Stack';
 
+import { ContactSellerButton } from '../../messages/ContactSellerButton';
 import { useSaveToggle } from '../useSaveToggle';
 
 export function BuyerBar({ listing }: { listing: ListingSummary }): ReactNode {
   const { isSaved, icon, toggleSaved } = useSaveToggle(listing);
+  const isForSale = listing.state === 'active';
   return (
     <BottomBar>
       <Row gap="sm">
         <Button
-          fill
+          fill={!isForSale}
           variant="secondary"
           icon={icon}
           label={isSaved ? 'Unsave' : 'Save'}
           onPress={toggleSaved}
         />
+        {isForSale && <ContactSellerButton listingId={listing.id} />}
       </Row>
     </BottomBar>
   );
