@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-import { useLayoutEffect, useState, type RefObject } from 'react';
+import { useState, type RefObject } from 'react';
 
 import { emptyFilter, type DirectiveFilter } from '@/core/research/sections';
 import { IconButton } from '@/ui/IconButton';
+import { useHeaderRight } from '@/ui/useHeaderRight';
 
 type FilterState = [DirectiveFilter | null, (filter: DirectiveFilter | null) => void];
 
@@ -13,24 +13,18 @@ type FilterState = [DirectiveFilter | null, (filter: DirectiveFilter | null) => 
 export function useHeaderFilter(
   listRef: RefObject<{ scrollToTop: () => void } | null>,
 ): FilterState {
-  const navigation = useNavigation();
   const [filter, setFilter] = useState<DirectiveFilter | null>(null);
   const isOpen = filter !== null;
-  useLayoutEffect(() => {
-    navigation.setOptions({
-      headerRight: () => (
-        <IconButton
-          icon={isOpen ? 'filter-variant-remove' : 'filter-variant'}
-          label={isOpen ? 'Close filter' : 'Filter'}
-          color={isOpen ? 'accent' : 'text'}
-          onPress={() => {
-            setFilter(isOpen ? null : emptyFilter);
-            listRef.current?.scrollToTop();
-          }}
-        />
-      ),
-    });
-    return () => navigation.setOptions({ headerRight: undefined });
-  }, [navigation, isOpen, listRef]);
+  useHeaderRight(
+    <IconButton
+      icon={isOpen ? 'filter-variant-remove' : 'filter-variant'}
+      label={isOpen ? 'Close filter' : 'Filter'}
+      color={isOpen ? 'accent' : 'text'}
+      onPress={() => {
+        setFilter(isOpen ? null : emptyFilter);
+        listRef.current?.scrollToTop();
+      }}
+    />,
+  );
   return [filter, setFilter];
 }

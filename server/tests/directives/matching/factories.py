@@ -6,6 +6,7 @@ from tailscope.directives.matching.index import DirectiveIndex, IndexedDirective
 def build_directive(directive_id, make, *models, **overrides):
     """`make` is one make, a list of makes or None."""
     values = {
+        "sort_key": directive_id,
         "kind": "aircraft",
         "is_current": True,
         "title": "",

@@ -136,3 +136,16 @@ def test_long_designator_under_two_holders_is_one_product():
     )
 
     assert get_ids(match_airframe(index, "DEHAVILLAND", "DHC-8-102")) == {"old", "new"}
+
+
+@pytest.mark.parametrize(
+    ("make", "model", "expected_bases"),
+    [("BEECH", "C90A", {"id": "text"}), ("BEECH", "E90", {}), ("PIPER", "C90A", {})],
+)
+def test_model_that_only_the_text_names_is_matched(make, model, expected_bases):
+    applicability = "Models B90 and C90A (serial numbers LJ-1 through LJ-E90)."
+    directive = build_directive("id", "Textron Aviation Inc.", "B90", applicability=applicability)
+
+    match = match_airframe(DirectiveIndex([directive]), make, model)
+
+    assert get_bases_by_id(match) == expected_bases

@@ -17,7 +17,8 @@ INDEX = build_model_index(
     [
         ("Hartzell", "HC-C2YK-1BF", {"HC-C2Y", "HC-C2YK-1"}),
         ("Hartzell", "HC-C2Y", {"HC-C2Y", "HC-C2YK-1", "HC-C2YR-2"}),
-        ("", "hc c3yr 1rf", {"HC-C3Y"}),
+        ("hartzell", "hc c3yr 1rf", {"HC-C3Y"}),
+        ("", "69CK", {"FIXED-PITCH METAL PROPELLERS"}),
         ("Sensenich", "74DM6-0-58", {"74DM6", "FIXED-PITCH METAL PROPELLERS"}),
     ],
 )

@@ -1,5 +1,7 @@
 import pytest
 
+from tests.directives.factories import add_directive
+
 pytestmark = pytest.mark.usefixtures("skyhawk")
 
 
@@ -12,7 +14,7 @@ def list_choices(client, path, text=""):
     ("text", "expected_models"),
     [
         ("", ["O-320-E2D", "O-320-H2AD"]),
-        ("lycoming", ["O-320-E2D", "O-320-H2AD", "O-360-A4M"]),
+        ("lyc", ["O-320-E2D", "O-320-H2AD", "O-360-A4M"]),
         (" lycoming 0 360 a4m ", ["O-360-A4M"]),
     ],
 )
@@ -33,3 +35,10 @@ def test_categories_have_directive_counts(client):
 
     counts = {item["id"]: item["directiveCount"] for item in categories if item["directiveCount"]}
     assert counts == {"ignition-switches": 1, "air-filters": 1}
+
+
+def test_model_that_is_listed_only_under_several_makes_has_no_make(session, client):
+    makes = ["Hartzell Propeller", "McCauley Propeller"]
+    add_directive(session, "2005-14-11", kinds=["propeller"], makes=makes, models=["1A90"])
+
+    assert list_choices(client, "/propellers", "1A90") == [("", "1A90", True)]

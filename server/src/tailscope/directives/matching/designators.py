@@ -18,6 +18,7 @@ NAME_WORD_PATTERN = re.compile(r"(?<![A-Z0-9])[A-Z]{4,}")
 PARENTHESIZED_PATTERN = re.compile(r"\(.*\)|\(.*")
 # Parentheses that hold part of the name, or a wildcard, instead of a second designator.
 QUALIFIER_PATTERN = re.compile(r"\(\s*(SERIES|ALL|PROPELLER|)\s*\)")
+MENTION_PATTERN = re.compile(r"(?<![\w/-])[A-Z0-9][A-Z0-9/-]+[A-Z0-9]\+?(?![\w/+-])")
 ROMAN_MARK_PATTERN = re.compile(r"MK\W*(I{1,3})\b")
 
 
@@ -91,6 +92,12 @@ def parse_alternate_designators(model: str) -> list[Designator]:
     return [parse_designator(name) for name in names if re.match(r"(?!-).*[0-9]", name)]
 
 
+def find_mentioned_keys(text: str) -> set[str]:
+    """Return the keys of the words with letters and digits. A number alone could be anything."""
+    keys = {word.replace("-", "").replace("/", "") for word in MENTION_PATTERN.findall(text)}
+    return {key for key in keys if not key.isdigit() and not key.isalpha()}
+
+
 def is_distinctive_key(key: str) -> bool:
     """Many manufacturers have a model 100 or A-1. A GC-1B is unlikely to be named twice."""
     return len(key) >= MIN_DISTINCTIVE_KEY_LENGTH and not key.isdigit() and not key.isalpha()
@@ -98,7 +105,7 @@ def is_distinctive_key(key: str) -> bool:
 
 def is_in_series(designator: Designator, series: Designator) -> bool:
     """In a variant number, trailing zeros are wildcards: DHC-8-100 SERIES has the DHC-8-102."""
-    if len(designator.tokens) < len(series.tokens) or designator.tokens[0] != series.tokens[0]:
+    if len(designator.tokens) < len(series.tokens):
         return False
     has_type_number = False
     for token, series_token in zip(designator.tokens, series.tokens, strict=False):

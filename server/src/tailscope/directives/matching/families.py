@@ -9,10 +9,14 @@ from functools import cache, cached_property
 from importlib.resources import files
 from typing import Any, Literal, get_args
 
+from tailscope.aircraft.identifiers import normalize_designator
+from tailscope.aircraft.naming import engine_names
+from tailscope.aircraft.naming.makes import find_listed_make
 from tailscope.directives.matching.designators import normalize_name
 
 ProductKind = Literal["aircraft", "engine", "propeller"]
 PRODUCT_KINDS: tuple[ProductKind, ...] = get_args(ProductKind)
+MIN_ABBREVIATION_LENGTH = 3
 
 
 @dataclass(frozen=True, eq=False)
@@ -64,9 +68,13 @@ class FamilyFinder:
         keys = self._pattern.findall(join_words(text))
         return frozenset(family for key in keys for family in self._families_by_key[key])
 
-    def get_name(self, text: str) -> str | None:
-        """Return the name that all of `text` spells."""
-        return self._names_by_key.get(join_words(text))
+    def complete_name(self, text: str) -> str | None:
+        """Return the name that `text` spells, or the only one that it abbreviates."""
+        key = join_words(text)
+        names = [name for name_key, name in self._names_by_key.items() if name_key.startswith(key)]
+        if len(names) == 1 and len(key) >= MIN_ABBREVIATION_LENGTH:
+            return names[0]
+        return self._names_by_key.get(key)
 
 
 def read_data_file(file_name: str) -> dict[str, Any]:
@@ -94,3 +102,10 @@ def get_holder_finder() -> FamilyFinder:
 def get_make_finder(kind: ProductKind) -> FamilyFinder:
     """For a make from the registry or from a user."""
     return FamilyFinder((name, family) for family in load_families(kind) for name in family.names)
+
+
+def get_display_make(kind: ProductKind, make: str) -> str:
+    """Return "Continental" for "TCM", or `make` itself if it is no known spelling."""
+    if kind == "engine":
+        return engine_names.MAKES_BY_SPELLING.get(normalize_designator(make), make)
+    return find_listed_make(make.upper(), is_manufacturer=True) or make

@@ -12,6 +12,7 @@ from functools import cache, cached_property
 
 from tailscope.directives.matching.designators import (
     Designator,
+    find_mentioned_keys,
     parse_alternate_designators,
     parse_designator,
 )
@@ -30,6 +31,7 @@ GENERIC_MODEL_PATTERN = re.compile(r"\b(AIRPLANES|ENGINES|PROPELLERS)\b", re.IGN
 @dataclass(eq=False)
 class IndexedDirective:
     id: str
+    sort_key: str
     kind: DirectiveKind
     is_current: bool
     title: str
@@ -94,10 +96,14 @@ class DirectiveIndex:
         assign_families(models_by_directive)
 
         self.models = list(dict.fromkeys(models_by_name.values()))
-        self.series_models = [model for model in self.models if model.designator.is_series]
+        self.series_by_first_token: dict[str, list[ListedModel]] = {}
+        for model in self.models:
+            if model.designator.is_series:
+                self.series_by_first_token.setdefault(model.designator.tokens[0], []).append(model)
         self.directives_without_models = [
             directive for directive, models in models_by_directive.items() if not models
         ]
+        self.directives_by_mention = group_by_mention(self.directives)
         self.spellings_by_key: dict[str, list[Spelling]] = {}
         self.spellings_by_prefix: dict[str, list[Spelling]] = {}
         for name, model in models_by_name.items():
@@ -106,6 +112,16 @@ class DirectiveIndex:
                     self.spellings_by_key.setdefault(key, []).append((designator, model))
                 for prefix in designator.prefixes:
                     self.spellings_by_prefix.setdefault(prefix, []).append((designator, model))
+
+
+def group_by_mention(directives: list[IndexedDirective]) -> dict[str, list[IndexedDirective]]:
+    """Map each key in an applicability text to the current directives that have it there."""
+    directives_by_key: dict[str, list[IndexedDirective]] = {}
+    for directive in directives:
+        if directive.is_current:
+            for key in find_mentioned_keys(directive.applicability):
+                directives_by_key.setdefault(key, []).append(directive)
+    return directives_by_key
 
 
 def group_model_names(names: Iterable[str]) -> dict[str, ListedModel]:

@@ -12,6 +12,7 @@ from tailscope.directives.models import Directive
 def build_index(session: Session) -> DirectiveIndex:
     query = select(
         Directive.id,
+        Directive.sort_key,
         Directive.kinds,
         Directive.status,
         Directive.title,
@@ -23,6 +24,7 @@ def build_index(session: Session) -> DirectiveIndex:
     return DirectiveIndex(
         IndexedDirective(
             id=row.id,
+            sort_key=row.sort_key,
             kind=row.kinds[0],
             is_current=row.status == "current",
             title=row.title or "",

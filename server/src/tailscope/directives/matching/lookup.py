@@ -2,14 +2,18 @@
 
 from collections.abc import Iterable
 
-from tailscope.aircraft.naming.makes import find_listed_make
 from tailscope.directives.matching.designators import (
     Designator,
     is_distinctive_key,
     is_in_series,
     parse_designator,
 )
-from tailscope.directives.matching.families import ProductKind, get_make_finder, split_words
+from tailscope.directives.matching.families import (
+    ProductKind,
+    get_display_make,
+    get_make_finder,
+    split_words,
+)
 from tailscope.directives.matching.index import (
     DirectiveIndex,
     IndexedDirective,
@@ -42,9 +46,8 @@ class ModelLookup:
     def __init__(
         self, index: DirectiveIndex, kind: ProductKind, make: str, *, is_make_required: bool = True
     ) -> None:
-        listed_make = find_listed_make(make.upper(), is_manufacturer=True) or ""
         find_families = get_make_finder(kind).find_families
-        self.families = find_families(make) | find_families(listed_make)
+        self.families = find_families(make) | find_families(get_display_make(kind, make))
         self._index = index
         self._kind = kind
         self._make_words = split_words(make)
@@ -77,13 +80,16 @@ class ModelLookup:
         """A320-214 finds A320 SERIES (ALL)."""
         return {
             series: directives
-            for series in self._index.series_models
-            if any(is_in_series(designator, series.designator) for designator in designators)
+            for designator in designators
+            for series in self._index.series_by_first_token.get(designator.tokens[0], [])
+            if is_in_series(designator, series.designator)
             and (directives := self.select_directives(series, series.designator.key))
         }
 
     def find_joint_listings(self, designator: Designator) -> ModelMatches:
         """Find the directives with this make and this designator, whoever else uses it."""
+        if not self._make_words:
+            return {}
         return {
             model: directives
             for _spelling, model in self._index.spellings_by_key.get(designator.key, [])
@@ -99,10 +105,19 @@ class ModelLookup:
             if directive.kind == self._kind and self.is_make_named(directive)
         }
 
+    def find_mentions(self, designators: list[Designator]) -> set[IndexedDirective]:
+        """Return the manufacturer's directives whose applicability text names a designator."""
+        return {
+            directive
+            for designator in designators
+            for directive in self._index.directives_by_mention.get(designator.key, [])
+            if directive.kind == self._kind and self.is_make_named(directive)
+        }
+
     def is_make_named(self, directive: IndexedDirective) -> bool:
         if self.families:
             return not self.families.isdisjoint(directive.families)
-        return self._has_make_word(directive)
+        return all(word in directive.make_words for word in self._make_words[:1])
 
     def is_own_model(self, model: ListedModel) -> bool:
         if self.families and model.owners:
@@ -131,9 +146,6 @@ class ModelLookup:
             if not (owners and self.families) and any(map(self.is_make_named, model.directives)):
                 return model.directives
         return set() if model.owners else set(filter(self.is_make_named, model.directives))
-
-    def _has_make_word(self, directive: IndexedDirective) -> bool:
-        return any(word in directive.make_words for word in self._make_words[:1])
 
     def _find_spellings(
         self,

@@ -14,7 +14,7 @@ from tailscope.directives.matching.designators import (
 from tailscope.directives.matching.index import DirectiveIndex, IndexedDirective
 from tailscope.directives.matching.lookup import ModelLookup, ModelMatches, merge_matches
 
-ProductBasis = Literal["model", "series", "make"]
+ProductBasis = Literal["model", "text", "series", "make"]
 
 
 @dataclass(frozen=True)
@@ -23,6 +23,8 @@ class ProductMatch:
     """The product itself, or all of its variants if the product is a series."""
     make_directives: set[IndexedDirective] = field(default_factory=set)
     """The manufacturer's directives that list no model."""
+    text_directives: set[IndexedDirective] = field(default_factory=set)
+    """The manufacturer's directives that name the product in their text."""
     series_models: ModelMatches = field(default_factory=dict)
     """Other variants of its series. The FAA's model lists have omissions, so these are shown."""
     series_keys: frozenset[str] = frozenset()
@@ -35,6 +37,7 @@ class ProductMatch:
         bases: dict[IndexedDirective, ProductBasis] = dict.fromkeys(self.make_directives, "make")
         for directives in self.series_models.values():
             bases.update(dict.fromkeys(directives, "series"))
+        bases.update(dict.fromkeys(self.text_directives, "text"))
         for directives in self.models.values():
             bases.update(dict.fromkeys(directives, "model"))
         return bases
@@ -68,6 +71,7 @@ def match_airframe(
     return ProductMatch(
         models=complete_matches(any_make_lookup, matches, designators),
         make_directives=lookup.find_make_directives(),
+        text_directives=lookup.find_mentions(designators),
         is_approximate=bool(closest_matches),
     )
 
@@ -119,7 +123,13 @@ def match_chosen_engine(
     )
     if not is_same_series:
         return match
-    return replace(match, series_models=merge_matches([match.series_models, registry_models]))
+    text_only_directives = registry_match.text_directives.difference(*registry_models.values())
+    return replace(
+        match,
+        series_models=merge_matches([match.series_models, registry_models]),
+        text_directives=match.text_directives | text_only_directives,
+        make_directives=match.make_directives | registry_match.make_directives,
+    )
 
 
 def find_engine_models(lookup: ModelLookup, model: str) -> ProductMatch:
@@ -147,6 +157,7 @@ def find_engine_models(lookup: ModelLookup, model: str) -> ProductMatch:
     return ProductMatch(
         models=complete_matches(lookup, matches, designators),
         series_models=merge_matches(related),
+        text_directives=lookup.find_mentions(designators),
         series_keys=frozenset(item.key for item in designators if is_series),
         make_directives=lookup.find_make_directives(),
     )

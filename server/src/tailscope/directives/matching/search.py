@@ -5,7 +5,12 @@ from collections import Counter
 from sqlalchemy.orm import Session
 
 from tailscope.directives.matching.designators import parse_designator
-from tailscope.directives.matching.families import ProductKind, get_make_finder, split_words
+from tailscope.directives.matching.families import (
+    ProductKind,
+    get_display_make,
+    get_make_finder,
+    split_words,
+)
 from tailscope.directives.matching.index import DirectiveIndex, IndexedDirective, ListedModel
 from tailscope.directives.matching.loading import get_index
 from tailscope.directives.matching.lookup import ModelLookup
@@ -59,8 +64,7 @@ def find_product_directives(
     return {
         directive
         for directive in index.directives
-        if (directive.kind == kind or lookup.families)
-        and (not make.strip() or lookup.is_make_named(directive))
+        if (directive.kind == kind or lookup.families) and lookup.is_make_named(directive)
     }
 
 
@@ -138,6 +142,9 @@ def split_make(kind: ProductKind, text: str) -> tuple[str, str]:
     """Split "lycoming o-320" into ("Lycoming", "o-320"). The make is "" if `text` has none."""
     words = text.split()
     for word_count in range(len(words), 0, -1):
-        if name := get_make_finder(kind).get_name(" ".join(words[:word_count])):
+        make = " ".join(words[:word_count])
+        if kind == "engine":
+            make = get_display_make(kind, make)
+        if name := get_make_finder(kind).complete_name(make):
             return name, " ".join(words[word_count:])
     return "", " ".join(words)

@@ -23,13 +23,16 @@ MAX_CHOICE_COUNT = 80
 
 
 def list_makes(model: ListedModel, kind: ProductKind, make: str) -> list[str]:
-    """Return the manufacturers of `model`, or those of them that `make` names."""
+    """Return the manufacturers of `model`, or those that `make` names, or "" if it is unclear."""
     owners = model.get_owners(kind)
     if families := owners & get_make_finder(kind).find_families(make) or owners:
         return sorted(family.name for family in families)
-    directive = min(model.directives, key=lambda item: (len(item.makes), item.id))
-    names = sorted(family.name for family in directive.families if family.kind == kind)
-    return [*names, *directive.makes, ""][:1]
+    names_by_directive = (
+        {family.name for family in directive.families if family.kind == kind} or {*directive.makes}
+        for directive in model.directives
+    )
+    common_names = set.intersection(*names_by_directive)
+    return list(common_names) if len(common_names) == 1 else [""]
 
 
 def build_choices(
@@ -56,8 +59,11 @@ def search_products(session: Session, kind: ProductKind, text: str) -> list[Prod
     key = get_search_key(kind, model_name)
     if key and not key.isalpha() and all(model.designator.key != key for model in models):
         match = MATCH_FUNCTIONS[kind](index, make, model_name)
-        related_choices = build_choices([*match.models, *match.series_models], kind, make)
-        related_makes = {choice.make for choice in related_choices}
+        related_makes = {
+            family.name
+            for model in (*match.models, *match.series_models)
+            for family in model.get_owners(kind)
+        }
         if not make and len(related_makes) == 1:
             (make,) = related_makes
         choices.append(ProductChoice(make=make, model=model_name.upper(), is_listed=False))

@@ -12,7 +12,7 @@ MAX_CATEGORY_COUNT = 100
 
 Name = Annotated[str, StringConstraints(strip_whitespace=True, max_length=MAX_NAME_LENGTH)]
 Product = Literal["airframe", "engine", "propeller", "appliance"]
-MatchBasis = Literal["model", "series", "make", "category"]
+MatchBasis = Literal["model", "text", "series", "make", "category"]
 ResearchState = Literal["not_loaded", "not_installed", "not_identified", "no_match", "matched"]
 ProductSource = Literal["registry", "typical", "user"]
 
@@ -24,15 +24,15 @@ class EquipmentQuery(ApiModel):
     engine_model: Name = ""
     propeller_make: Name = ""
     propeller_model: Name = ""
-    category_ids: Annotated[list[Name], Field(max_length=MAX_CATEGORY_COUNT)] = []
+    category_ids: list[Name] = Field(default_factory=list, max_length=MAX_CATEGORY_COUNT)
 
 
 class AircraftDirective(DirectiveSummary):
     product: Product
     """The part of the aircraft that it is listed under, which can differ from `kind`."""
     match_basis: MatchBasis
-    """It lists the product's model, another model of the series, or only the make; or it belongs to
-    a chosen equipment category."""
+    """It lists the model, names it only in its text, lists another model of the series or only the
+    make, or belongs to a chosen equipment category."""
     serial_match: SerialMatch
 
 
@@ -44,7 +44,7 @@ class ProductResearch(ApiModel):
     source: ProductSource | None = None
     """`typical` is the engine that most registrations of the model name."""
     is_series: bool = False
-    closest_models: list[str] = []
+    closest_models: list[str] = Field(default_factory=list)
     """The models whose directives are shown, if no directive lists the product's own model."""
     directive_count: int = 0
     """Includes locked directives, and those that list the aircraft whatever `state` is."""

@@ -3,9 +3,9 @@
 from collections import Counter
 from collections.abc import Iterator
 from datetime import datetime
+from operator import attrgetter
 from typing import NamedTuple, get_args
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tailscope.aircraft.service import Aircraft
@@ -13,7 +13,6 @@ from tailscope.datasets.service import get_dataset_status
 from tailscope.directives.matching.categories import load_categories
 from tailscope.directives.matching.index import IndexedDirective
 from tailscope.directives.matching.loading import get_directives_by_category, get_index
-from tailscope.directives.models import Directive
 from tailscope.directives.research.identification import (
     IdentifiedProduct,
     identify_airframe,
@@ -29,7 +28,7 @@ from tailscope.directives.research.schemas import (
     ProductResearch,
     ResearchedAircraft,
 )
-from tailscope.directives.schemas import DirectiveSummary
+from tailscope.directives.research.summaries import load_summaries
 from tailscope.directives.serials import match_serial
 from tailscope.errors import InvalidInputError
 
@@ -59,8 +58,8 @@ def choose_product(directive: IndexedDirective, matched_product: Product) -> Pro
 
 def assign_directives(
     session: Session, products: dict[Product, IdentifiedProduct], category_ids: list[str]
-) -> dict[str, Assignment]:
-    """Map each current directive's id to one product. The first match decides."""
+) -> dict[IndexedDirective, Assignment]:
+    """Map each current directive to one product. The first match decides."""
 
     def list_matches() -> Iterator[tuple[IndexedDirective, Assignment]]:
         for product, identified_product in products.items():
@@ -70,20 +69,23 @@ def assign_directives(
             for directive in get_directives_by_category(session)[category_id]:
                 yield directive, Assignment("appliance", "category")
 
-    assignments: dict[str, Assignment] = {}
+    assignments: dict[IndexedDirective, Assignment] = {}
     for directive, assignment in list_matches():
         if directive.is_current:
-            assignments.setdefault(directive.id, assignment)
+            assignments.setdefault(directive, assignment)
     return assignments
 
 
 def load_items(
-    session: Session, assignments: dict[str, Assignment], model_names: list[str], serial: str | None
+    session: Session,
+    assignments: dict[IndexedDirective, Assignment],
+    model_names: list[str],
+    serial: str | None,
 ) -> list[AircraftDirective]:
-    query = select(Directive).where(Directive.id.in_(assignments))
+    summaries = load_summaries(session, {directive.id for directive in assignments})
     items = []
-    for directive in session.scalars(query.order_by(Directive.sort_key.desc(), Directive.id)):
-        product, match_basis = assignments[directive.id]
+    for directive in sorted(assignments, key=attrgetter("sort_key", "id"), reverse=True):
+        product, match_basis = assignments[directive]
         serial_match = match_serial(
             directive.applicability,
             listed_models=directive.models,
@@ -93,7 +95,7 @@ def load_items(
         )
         items.append(
             AircraftDirective(
-                **vars(DirectiveSummary.model_validate(directive)),
+                **vars(summaries[directive.id]),
                 product=product,
                 match_basis=match_basis,
                 serial_match=serial_match,
