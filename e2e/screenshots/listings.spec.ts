@@ -1,15 +1,13 @@
 import { signIn } from '../support/account';
 import { addPhotos, fillListingForm, getSampleId, test } from '../support/listings';
-import { captureScreen, expect, failRequests, suspendRequests } from '../support/test';
-
-/** Covers the loading of photos and the fade of a sheet. */
-const SETTLE_DELAY_MS = 700;
-
-async function captureWithText(page, text, name) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await page.waitForTimeout(SETTLE_DELAY_MS);
-  await captureScreen(page, name);
-}
+import {
+  captureScreen,
+  captureWithText,
+  expect,
+  failRequests,
+  SETTLE_DELAY_MS,
+  suspendRequests,
+} from '../support/test';
 
 async function pressButton(page, name) {
   await page.getByRole('button', { name, exact: true }).click();

@@ -39,6 +39,15 @@ export async function captureScreen(page, name) {
   await page.screenshot({ path: `screenshots/${variant}/${name}.png`, animations: 'disabled' });
 }
 
+/** Covers the loading of photos and the fade of a sheet. */
+export const SETTLE_DELAY_MS = 700;
+
+export async function captureWithText(page, text, name) {
+  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await captureScreen(page, name);
+}
+
 /** Answers the server requests that match `pathGlob` with status 500. */
 export async function failRequests(page, pathGlob) {
   await page.route(SERVER_URL + pathGlob, (route) =>
