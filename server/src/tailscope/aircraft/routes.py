@@ -51,7 +51,9 @@ def search_aircraft(
         return SearchResults(
             models=models[:limit],
             model_count=len(models),
-            registrations=[summarize_registration(item, today=now.date()) for item in registrations],
+            registrations=[
+                summarize_registration(item, today=now.date()) for item in registrations
+            ],
             registration_count=registration_count,
             dataset=get_dataset_status(session, "registry", now=now),
         )

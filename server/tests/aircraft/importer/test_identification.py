@@ -68,7 +68,9 @@ def test_homebuilt_is_named_after_its_design(builder, model, kit, expected):
 def test_certification_combines_maker_and_certificate(
     make, builder_certification, airworthiness, expected
 ):
-    variant = identify_variant(make, "X1", airworthiness, builder_certification=builder_certification)
+    variant = identify_variant(
+        make, "X1", airworthiness, builder_certification=builder_certification
+    )
 
     assert variant.certification == expected
 

@@ -54,6 +54,10 @@ def test_most_specific_design_applies(make, model, family, marketing_name):
 
 def test_data_files_refer_only_to_makes_that_an_import_produces():
     search_data = read_data_file("search.toml")
-    used_makes = {*load_designs(), *search_data["make_aliases"], *search_data["designator_prefixes"]}
+    used_makes = {
+        *load_designs(),
+        *search_data["make_aliases"],
+        *search_data["designator_prefixes"],
+    }
 
     assert used_makes - {*MAKES_BY_SPELLING.values(), *read_data_file("kits.toml")} == set()

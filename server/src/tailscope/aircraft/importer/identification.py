@@ -46,7 +46,9 @@ class Identification(NamedTuple):
 
 def has_factory_code(record: ModelRecord) -> bool:
     """Return whether the code is in a manufacturer's block and does not name a person."""
-    return not record.code.startswith(codes.SHARED_CODE_BLOCKS) and not is_personal_name(record.make)
+    return not record.code.startswith(codes.SHARED_CODE_BLOCKS) and not is_personal_name(
+        record.make
+    )
 
 
 def find_manufacturer(record: ModelRecord, *, is_amateur_built: bool) -> str | None:
@@ -68,7 +70,9 @@ def find_manufacturer(record: ModelRecord, *, is_amateur_built: bool) -> str | N
     return make
 
 
-def get_certification(record: ModelRecord, airworthiness: str, *, is_factory_built: bool) -> Certification:
+def get_certification(
+    record: ModelRecord, airworthiness: str, *, is_factory_built: bool
+) -> Certification:
     airworthiness_class = codes.AIRWORTHINESS_CLASSES.get(airworthiness[:1])
     # A certificated design keeps its directives even under an experimental certificate.
     if is_factory_built and record.builder_certification == codes.TYPE_CERTIFICATED:

@@ -20,7 +20,9 @@ class FileLayout:
         widths = self.widths_by_column
         starts = accumulate((width + 1 for width in widths.values()), initial=0)
         offsets = dict(zip(widths, starts, strict=False))
-        return [slice(offsets[name], offsets[name] + widths[name]) for name in self.selected_columns]
+        return [
+            slice(offsets[name], offsets[name] + widths[name]) for name in self.selected_columns
+        ]
 
 
 # fmt: off

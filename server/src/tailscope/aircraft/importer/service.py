@@ -22,7 +22,11 @@ from tailscope.aircraft.importer.model_rows import (
     build_model_rows,
 )
 from tailscope.aircraft.importer.records import ModelRecord, RegistryRecords
-from tailscope.aircraft.importer.registration_rows import BATCH_SIZE, RegistrationWriter, merge_records
+from tailscope.aircraft.importer.registration_rows import (
+    BATCH_SIZE,
+    RegistrationWriter,
+    merge_records,
+)
 from tailscope.aircraft.models import AircraftModel, Engine, ModelCode, Registration
 from tailscope.database import Base
 from tailscope.datasets.importing import DataImportError

@@ -22,7 +22,9 @@ def format_engine_name(registry_make: str, registry_model: str) -> str:
     make = MAKES_BY_SPELLING.get(normalize_designator(registry_make)) or format_name(registry_make)
     model = ENGINE_DATA["models"].get(registry_model)
     if model is None:
-        model = OPPOSED_PREFIX_PATTERN.sub(r"\1O-", registry_model.removeprefix(f"{registry_make} "))
+        model = OPPOSED_PREFIX_PATTERN.sub(
+            r"\1O-", registry_model.removeprefix(f"{registry_make} ")
+        )
         model = format_name(SERIES_PATTERN.sub(" series", model))
     return f"{make} {model}".strip()
 

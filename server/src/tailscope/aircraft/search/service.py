@@ -96,7 +96,11 @@ def resolve_model(session: Session, make: str, model: str) -> AircraftModel | No
         "".join(words[start:end]) for end in range(len(words) + 1) for start in range(end)
     }
     candidates = search_models(session, f"{make} {model}")
-    designated = [item for item in candidates if word_groups.intersection(map(normalize_designator, list_designators(item)))]
+    designated = [
+        item
+        for item in candidates
+        if word_groups.intersection(map(normalize_designator, list_designators(item)))
+    ]
     if designated:
         # "R44 II" contains the designators R44 and R44 II.
         return session.get(AircraftModel, max(designated, key=lambda item: len(item.model)).id)
