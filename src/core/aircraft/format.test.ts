@@ -8,7 +8,7 @@ test.each([
   [{ yearTo: 1977, seatCount: 1 }, '1977 · 160 hp · 1 seat'],
   [{ yearFrom: null, yearTo: null, horsepower: null, seatCount: null }, '3,136 registered'],
 ])('a model with %j is described as "%s"', (overrides, expected) => {
-  expect(describeModel(buildModelSummary(overrides))).toBe(expected);
+  expect(describeModel(buildModelSummary(overrides)).replace(/\s/g, ' ')).toBe(expected);
 });
 
 test.each([

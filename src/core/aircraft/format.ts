@@ -137,13 +137,18 @@ export function formatModelYears({
   return yearFrom === yearTo ? String(yearFrom) : `${yearFrom}–${yearTo}`;
 }
 
+/** Uses no-break spaces, so that a figure and its unit stay on one line. */
+function joinWords(text: string): string {
+  return text.replace(/ /g, '\u00a0');
+}
+
 /** "1977–1980 · 160 hp · 4 seats". The fleet size replaces an unknown power. */
 export function describeModel(model: ModelSummary): string {
   const { horsepower, seatCount, registrationCount } = model;
   return joinFacts(
     formatModelYears(model),
-    horsepower !== null && `${formatNumber(horsepower)} hp`,
-    seatCount !== null && formatCount(seatCount, 'seat'),
-    horsepower === null && `${formatNumber(registrationCount)} registered`,
+    horsepower !== null && joinWords(`${formatNumber(horsepower)} hp`),
+    seatCount !== null && joinWords(formatCount(seatCount, 'seat')),
+    horsepower === null && joinWords(`${formatNumber(registrationCount)} registered`),
   );
 }

@@ -95,6 +95,12 @@ def test_configuration_is_listed_inferred_or_unknown(make, model, overrides, exp
     assert row["configuration"] == expected
 
 
+def test_unrecognized_maker_is_not_called_homebuilt_under_another_certificate():
+    variant = identify_variant("POLAND", "MIG 17", "43", builder_certification="1")
+
+    assert (variant.make, variant.certification) == ("Unlisted make", "other")
+
+
 def test_year_range_ignores_a_mistyped_year():
     fleet = Fleet(100, [1907, *[1977] * 49, *[1980] * 49, 2023], [])
 

@@ -120,6 +120,8 @@ def test_make_spellings_merge_into_one_model_that_keeps_them(import_files, sessi
         ("QUILLFEATHER", "QUILLFEATHER SPECIAL", "1", ""),
         ("QUILLFEATHER AVIATION LLC", "MODEL 1", "1", "42"),
         ("OSWALD QUILLFEATHER", "TRIKE", "2", "48A"),
+        ("JOHN QUILLFEATHER", "PA-18-150", "0", "1N"),
+        ("O QUILLFEATHER DBA SKY AERO", "X1", "1", "41"),
     ],
 )
 def test_database_contains_no_owner_or_builder_name(

@@ -28,6 +28,7 @@ def test_engine_name_is_readable(make, model, expected):
     [
         ("PIPER/DOE JOHN Q", "PIPER"),
         ("CESSNA DOE", "CESSNA"),
+        ("DOE JOHN DBA EXAMPLE AERO", "EXAMPLE AERO"),
         ("TEXTRON AVIATION INC", "TEXTRON AVIATION INC"),
     ],
 )

@@ -13,6 +13,8 @@ from tailscope.aircraft.naming.makes import (
     is_personal_name,
 )
 from tailscope.aircraft.naming.model_names import (
+    HOMEBUILT_MAKE,
+    UNLISTED_MAKE,
     find_kit_model,
     list_name_words,
     name_factory_model,
@@ -60,7 +62,8 @@ def find_manufacturer(record: ModelRecord, *, is_amateur_built: bool) -> str | N
     if record.builder_certification == codes.TYPE_CERTIFICATED:
         if make := find_listed_make(record.make, is_manufacturer=not is_personal_name(record.make)):
             return make
-        is_individual = is_amateur_built or is_personal_name(record.make)
+        is_kit = not is_company(record.make) and find_kit_model(record.make) is not None
+        is_individual = is_amateur_built or is_kit or is_personal_name(record.make)
         return None if is_individual else format_company_name(record.make)
     if is_amateur_built:
         return None
@@ -83,10 +86,10 @@ def get_certification(
         return "type_certificated"
     if record.builder_certification == codes.LIGHT_SPORT or airworthiness_class == "light_sport":
         return "light_sport"
-    if airworthiness_class in CERTIFICATED_CLASSES:
-        # Without a recognized maker, the certificate is as likely to be a clerical error.
-        return "type_certificated" if is_factory_built else "other"
-    return "other" if is_factory_built else "amateur_built"
+    if is_factory_built:
+        return "type_certificated" if airworthiness_class in CERTIFICATED_CLASSES else "other"
+    # A homebuilt is registered before it is finished and inspected.
+    return "other" if airworthiness else "amateur_built"
 
 
 def identify_model(
@@ -95,8 +98,11 @@ def identify_model(
     """`airworthiness` is the first two characters of the CERTIFICATION column."""
     is_amateur_built = airworthiness == codes.AMATEUR_BUILT_AIRWORTHINESS or bool(kit_make)
     make = find_manufacturer(record, is_amateur_built=is_amateur_built)
+    certification = get_certification(record, airworthiness, is_factory_built=make is not None)
     if make is None:
         name = name_homebuilt_model(record.make, record.model, kit_make, kit_model)
+        if name.make == HOMEBUILT_MAKE and certification != "amateur_built":
+            name = name._replace(make=UNLISTED_MAKE)
     else:
         name = name_factory_model(make, record.model)
         if record.builder_certification != codes.TYPE_CERTIFICATED:
@@ -107,7 +113,7 @@ def identify_model(
         model_id=build_model_id(*name),
         make=name.make,
         model=name.model,
-        certification=get_certification(record, airworthiness, is_factory_built=make is not None),
+        certification=certification,
         aircraft_type=record.aircraft_type,
         engine_type=record.engine_type,
         engine_count=record.engine_count,

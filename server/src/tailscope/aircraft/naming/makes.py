@@ -9,6 +9,7 @@ from tailscope.aircraft.naming.data_files import read_data_file
 
 WORDS = read_data_file("words.toml")
 COMPANY_WORDS = frozenset(WORDS["legal_forms"] + WORDS["trade_words"])
+GIVEN_NAMES = frozenset(WORDS["given_names"])
 LEGAL_FORM_PATTERN = re.compile(rf"[ &]+({'|'.join(WORDS['legal_forms'])})\b.*")
 # A rebuilder follows the original maker: "PIPER/DOE JOHN", "FAIRCHILD(HOWARD)".
 REBUILDER_PATTERN = re.compile(r"[/(](?!PTY|PVT).*")
@@ -26,7 +27,8 @@ def remove_rebuilder(registry_make: str) -> str:
 
 
 def get_trade_name(registry_make: str) -> str:
-    return remove_rebuilder(registry_make).rpartition(" DBA ")[2].replace(".", "")
+    """Return "EXAMPLE AERO" for "DOE JOHN DBA EXAMPLE AERO"."""
+    return remove_rebuilder(registry_make).rpartition(" DBA ")[2]
 
 
 @lru_cache(maxsize=1024)
@@ -36,7 +38,7 @@ def find_listed_make(registry_make: str, *, is_manufacturer: bool = False) -> st
     The spelling must be the whole name or precede a company word, because "BELL JOHN R" is not
     Bell. `is_manufacturer` lifts that condition.
     """
-    words = split_words(get_trade_name(registry_make))
+    words = split_words(get_trade_name(registry_make).replace(".", ""))
     for word_count in range(len(words), 0, -1):
         make = MAKES_BY_SPELLING.get("".join(words[:word_count]))
         if make and (
@@ -55,13 +57,15 @@ def is_company(registry_make: str) -> bool:
 
 
 def is_personal_name(registry_make: str) -> bool:
-    name = get_trade_name(registry_make)
-    return PERSONAL_NAME_PATTERN.fullmatch(name) is not None and not is_company(name)
+    name = get_trade_name(registry_make).replace(".", "")
+    if is_company(name):
+        return False
+    return bool(PERSONAL_NAME_PATTERN.fullmatch(name) or GIVEN_NAMES.intersection(name.split()))
 
 
 def get_public_spelling(registry_make: str) -> str:
-    """Return a manufacturer's registry name without a rebuilder's: "PIPER/DOE", "CESSNA DOE"."""
-    name = remove_rebuilder(registry_make)
+    """Return a manufacturer's registry name without a person's: "PIPER/DOE", "CESSNA DOE"."""
+    name = get_trade_name(registry_make)
     if is_company(name) or find_listed_make(name):
         return name
     return (find_listed_make(name, is_manufacturer=True) or name).upper()
@@ -69,5 +73,5 @@ def get_public_spelling(registry_make: str) -> str:
 
 def format_company_name(registry_make: str) -> str:
     """Drop the legal form: "ANGEL AIRCRAFT CORP" gives "Angel Aircraft"."""
-    name = get_trade_name(registry_make).replace("(", " ")
+    name = get_trade_name(registry_make).replace(".", "").replace("(", " ")
     return format_name(LEGAL_FORM_PATTERN.sub("", name))

@@ -10,6 +10,8 @@ from tailscope.aircraft.naming.data_files import read_data_file
 from tailscope.aircraft.naming.makes import find_listed_make, format_company_name, is_company
 
 HOMEBUILT_MAKE = "Homebuilt"
+# For an aircraft that is not amateur-built, but whose maker may be an individual.
+UNLISTED_MAKE = "Unlisted make"
 UNNAMED_MODEL = "aircraft"
 MIN_NAME_WORD_LENGTH = 3
 # A military or marketing designation, which the column's width can cut short: "95-B55 (T42A)".
