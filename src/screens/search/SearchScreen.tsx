@@ -27,7 +27,7 @@ export function SearchScreen(): ReactNode {
         <Column fill>
           <SearchField
             label="Search aircraft"
-            placeholder="Tail number, make or model"
+            placeholder="Tail number or model"
             maxLength={MAX_QUERY_LENGTH}
             value={fieldText}
             onChangeText={setFieldText}

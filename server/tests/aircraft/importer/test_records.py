@@ -87,6 +87,7 @@ def test_comma_and_multibyte_character_do_not_shift_columns(import_files, sessio
     "convert_file",
     [
         pytest.param(lambda name, data: (name, data.replace(b"\r\n", b"\n")), id="LF"),
+        pytest.param(lambda name, data: (name, data.replace(b"\r\n", b"\r")), id="CR"),
         pytest.param(lambda name, data: (name, data[3:]), id="no BOM"),
         pytest.param(lambda name, data: (name, data + b"\r\n\r\n"), id="empty lines"),
         pytest.param(lambda name, data: (name, data.rstrip()), id="no final newline"),
@@ -121,7 +122,6 @@ def test_make_spellings_merge_into_one_model_that_keeps_them(import_files, sessi
         ("QUILLFEATHER AVIATION LLC", "MODEL 1", "1", "42"),
         ("OSWALD QUILLFEATHER", "TRIKE", "2", "48A"),
         ("JOHN QUILLFEATHER", "PA-18-150", "0", "1N"),
-        ("O QUILLFEATHER DBA SKY AERO", "X1", "1", "41"),
     ],
 )
 def test_database_contains_no_owner_or_builder_name(

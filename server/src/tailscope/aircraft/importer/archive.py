@@ -54,7 +54,7 @@ def get_release_date(archive: ZipFile) -> date:
 
 
 def validate_header(header: str, layout: FileLayout) -> None:
-    actual = [name.strip() for name in header.rstrip(", \r\n").split(",")]
+    actual = [name.strip() for name in header.rstrip(", \n").split(",")]
     expected = list(layout.widths_by_column)
     if actual == expected:
         return
@@ -93,7 +93,7 @@ def read_rows(
     task = progress.add_task(f"Reading {layout.file_name}", total=member.file_size)
     row_count = 0
     file = io.BufferedReader(cast(io.RawIOBase, archive.open(member)), READ_BUFFER_BYTES)
-    with io.TextIOWrapper(file, encoding="utf-8-sig", newline="\n") as lines:
+    with io.TextIOWrapper(file, encoding="utf-8-sig") as lines:
         try:
             for row_count, row in enumerate(parse_rows(lines, layout), start=1):
                 if row_count % PROGRESS_INTERVAL_ROWS == 0:
