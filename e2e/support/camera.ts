@@ -1,6 +1,7 @@
 /** Returns an SVG scene of a tail with `marking` painted on the fuselage. */
-export function drawAircraft(marking) {
-  return `<svg xmlns="http://www.w3.org/2000/svg" width="900" height="1200">
+export function drawAircraft(marking, { scale = 1 } = {}) {
+  return `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 900 1200"
+    width="${900 * scale}" height="${1200 * scale}">
     <rect width="900" height="1200" fill="#8DB9E2"/>
     <rect y="600" width="900" height="600" fill="#6F8A5B"/>
     <rect y="660" width="900" height="540" fill="#666C73"/>

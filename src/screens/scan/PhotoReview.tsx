@@ -30,7 +30,8 @@ export function PhotoReview({ photoUri, onRetake, onEdit }: PhotoReviewProps): R
           style={styles.letterbox}
         />
         <Image
-          alt="Your photo"
+          accessible
+          accessibilityLabel="Your photo"
           source={photoUri}
           contentFit="contain"
           cachePolicy="none"
