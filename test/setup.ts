@@ -23,6 +23,8 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
 configureGlobal({ seed: 1 });

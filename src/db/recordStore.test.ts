@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 
-import { createRecordStore } from './recordStore';
+import { createRecordStore, MAX_RECORD_BYTES, RecordTooLargeError } from './recordStore';
 
 const store = createRecordStore({
   name: 'notes',
@@ -48,4 +48,10 @@ test('an invalid value does not replace the stored record', async () => {
 
   await expect(store.saveRecord('a', { text: 5 })).rejects.toThrow();
   expect(await store.getRecord('a')).toEqual({ text: 'first' });
+});
+
+test('a value that Android could not read back is refused', async () => {
+  const twoByteText = 'ë'.repeat(MAX_RECORD_BYTES / 2);
+
+  await expect(store.saveRecord('a', { text: twoByteText })).rejects.toThrow(RecordTooLargeError);
 });

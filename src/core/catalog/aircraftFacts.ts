@@ -42,7 +42,7 @@ export function listEngineFacts(aircraft: AircraftDetail): Fact[] {
   ];
   const registryFact = {
     label: registration ? 'On the registry' : 'Most registered',
-    value: registryEngine?.name,
+    value: registryEngine?.name === engine ? null : registryEngine?.name,
   };
   return omitAbsentFacts([
     ...(engine
@@ -134,7 +134,9 @@ export function listRegistrationFacts(registration: RegistrationDetail): Fact[] 
   ]);
 }
 
-/** "For engine, power, maximum weight". */
-export function describeSourceFigures({ figures }: FigureSource): string {
-  return `For ${figures.flatMap((figure) => figureNames[figure] ?? []).join(', ')}`;
+/** "Certified figures: engine, power, maximum weight". */
+export function describeSourceFigures({ kind, figures }: FigureSource): string {
+  const label =
+    kind === 'typical' ? 'Typical published figures from a secondary source' : 'Certified figures';
+  return `${label}: ${figures.flatMap((figure) => figureNames[figure] ?? []).join(', ')}`;
 }

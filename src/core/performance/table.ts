@@ -10,6 +10,10 @@ export const tableKindLabels: Record<PerformanceTable['kind'], string> = {
   landing: 'Landing',
 };
 
+export function listTableKinds(tables: PerformanceTable[]): PerformanceTable['kind'][] {
+  return [...new Set(tables.map(({ kind }) => kind))];
+}
+
 /** Returns every way to take one element from each list, the last list varying fastest. */
 export function listCombinations<Element>(lists: Element[][]): Element[][] {
   return lists.reduce<Element[][]>(

@@ -6,13 +6,7 @@ import { documentStyle } from './documentStyle';
 import { renderSection } from './documentTable';
 import { html, type Markup } from './markup';
 import type { DirectiveReport } from './schema';
-import {
-  getAirframe,
-  getProductName,
-  getSectionTitle,
-  isResearched,
-  NOT_RESEARCHED_LABEL,
-} from './sections';
+import { describeUnresearchedSections, getAirframe, getProductName } from './sections';
 import type { PdfDocument } from '../services/pdf';
 
 const SIGNATURE_LABELS = ['Signature', 'Printed name', 'Certificate type and number', 'Date'];
@@ -44,15 +38,13 @@ function renderHeader(report: DirectiveReport, today: string): Markup {
 }
 
 function listWarnings(report: DirectiveReport): { title: string; message: string }[] {
-  const unresearchedTitles = report.sections
-    .filter((section) => !isResearched(section))
-    .map((section) => getSectionTitle(report, section));
+  const unresearchedText = describeUnresearchedSections(report);
   return [
     getDatasetWarning(report.dataset),
-    unresearchedTitles.length > 0
+    unresearchedText
       ? {
           title: 'Partial report',
-          message: `${NOT_RESEARCHED_LABEL}: ${unresearchedTitles.join(', ')}.`,
+          message: `${unresearchedText}.`,
         }
       : null,
     needsTotalTime(report)

@@ -91,6 +91,14 @@ export function getSectionTitle(
     : productTitles[product];
 }
 
+/** "Not researched: Propeller, Appliances", or null if every section is researched. */
+export function describeUnresearchedSections(report: DirectiveReport): string | null {
+  const titles = report.sections
+    .filter((section) => !isResearched(section))
+    .map((section) => getSectionTitle(report, section));
+  return titles.length > 0 ? `${NOT_RESEARCHED_LABEL}: ${titles.join(', ')}` : null;
+}
+
 export function getProductName({ make, model }: ReportSection): string {
   return `${make} ${model}`.trim();
 }

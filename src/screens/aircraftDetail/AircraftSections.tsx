@@ -17,7 +17,7 @@ import { calculatePayload } from '@/core/catalog/payload';
 import { usePerformanceQuery } from '@/core/catalog/queries';
 import { describeDataset } from '@/core/datasets';
 import { joinFacts } from '@/core/format';
-import { tableKindLabels } from '@/core/performance/table';
+import { listTableKinds, tableKindLabels } from '@/core/performance/table';
 import { Banner } from '@/ui/Banner';
 import { CardList } from '@/ui/Card';
 import { IconTile } from '@/ui/IconTile';
@@ -50,7 +50,7 @@ function PerformanceSection({ aircraftId }: { aircraftId: string }): ReactNode {
         <ListRow
           leading={<IconTile icon="calculator-variant-outline" />}
           title="Handbook tables and calculator"
-          subtitle={joinFacts(...tables.map(({ kind }) => tableKindLabels[kind]))}
+          subtitle={joinFacts(...listTableKinds(tables).map((kind) => tableKindLabels[kind]))}
           onPress={() => navigation.navigate('Performance', { aircraftId })}
         />
       </CardList>

@@ -1,23 +1,59 @@
+import { Chip } from '@/ui/Chip';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
 import { QueryState } from '@/components/QueryState';
 import { formatAircraftName } from '@/core/aircraft/format';
-import type { PerformanceData } from '@/core/api/generated';
+import type { PerformanceData, PerformanceTable } from '@/core/api/generated';
 import { usePerformanceQuery } from '@/core/catalog/queries';
 import { getInitialFields, type CalculatorFields } from '@/core/performance/calculator';
-import { tableKindLabels } from '@/core/performance/table';
+import { listTableKinds, tableKindLabels } from '@/core/performance/table';
 import { Card } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { ScrollScreen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { ListSkeleton } from '@/ui/Skeleton';
-import { Column } from '@/ui/Stack';
+import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
 import { Calculator } from './Calculator';
 import { HandbookTable } from './HandbookTable';
+
+type TableChooserProps = {
+  tables: PerformanceTable[];
+  selectedTable: PerformanceTable;
+  onSelect: (tableIndex: number) => void;
+};
+
+function TableChooser({ tables, selectedTable, onSelect }: TableChooserProps): ReactNode {
+  const kinds = listTableKinds(tables);
+  const tablesOfKind = tables.filter(({ kind }) => kind === selectedTable.kind);
+  return (
+    <Column gap="xs">
+      {kinds.length > 1 && (
+        <SegmentedControl
+          label="Phase of flight"
+          segments={kinds.map((kind) => ({ value: kind, label: tableKindLabels[kind] }))}
+          value={selectedTable.kind}
+          onChange={(kind) => onSelect(tables.findIndex((table) => table.kind === kind))}
+        />
+      )}
+      {tablesOfKind.length > 1 && (
+        <Row wrap gap="xs">
+          {tablesOfKind.map((table) => (
+            <Chip
+              key={table.id}
+              label={table.title}
+              isSelected={table === selectedTable}
+              onPress={() => onSelect(tables.indexOf(table))}
+            />
+          ))}
+        </Row>
+      )}
+    </Column>
+  );
+}
 
 function PerformanceTables({ performance }: { performance: PerformanceData }): ReactNode {
   const [tableIndex, setTableIndex] = useState(0);
@@ -43,17 +79,7 @@ function PerformanceTables({ performance }: { performance: PerformanceData }): R
           {table.applicability}
         </Text>
       </Column>
-      {performance.tables.length > 1 && (
-        <SegmentedControl
-          label="Phase of flight"
-          segments={performance.tables.map(({ kind }, index) => ({
-            value: index,
-            label: tableKindLabels[kind],
-          }))}
-          value={tableIndex}
-          onChange={setTableIndex}
-        />
-      )}
+      <TableChooser tables={performance.tables} selectedTable={table} onSelect={setTableIndex} />
       <Section title={table.title}>
         <Calculator
           table={table}

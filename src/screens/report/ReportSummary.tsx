@@ -4,7 +4,7 @@ import { describeDataset } from '@/core/datasets';
 import { joinFacts } from '@/core/format';
 import { countItemStates, formatHours, itemStateLabels } from '@/core/reports/compliance';
 import type { DirectiveReport } from '@/core/reports/schema';
-import { getAirframe, getProductName } from '@/core/reports/sections';
+import { describeUnresearchedSections, getAirframe, getProductName } from '@/core/reports/sections';
 import { Card } from '@/ui/Card';
 import { IconButton } from '@/ui/IconButton';
 import { ProportionBar } from '@/ui/ProportionBar';
@@ -24,6 +24,7 @@ type ReportSummaryProps = { report: DirectiveReport; today: string; onEdit: () =
 export function ReportSummary({ report, today, onEdit }: ReportSummaryProps): ReactNode {
   const { title, tailNumber, totalTimeHr, dataset } = report;
   const airframe = getAirframe(report);
+  const unresearchedText = describeUnresearchedSections(report);
   const counts = countItemStates(report, today);
   const facts = joinFacts(
     airframe && getProductName(airframe),
@@ -65,6 +66,11 @@ export function ReportSummary({ report, today, onEdit }: ReportSummaryProps): Re
             />
           ))}
         </StatRow>
+        {unresearchedText !== null && (
+          <Text variant="captionStrong" color="warning">
+            {unresearchedText}
+          </Text>
+        )}
       </Card>
     </>
   );
