@@ -50,7 +50,7 @@ function ViewCone({ radius }: { radius: number }): ReactNode {
         </RadialGradient>
       </Defs>
       <Path d={`M0 0L${-x} ${y}A${radius} ${radius} 0 0 1 ${x} ${y}Z`} fill="url(#viewCone)" />
-      <Path d={`M0 ${-radius - 1}l6 11h-12Z`} fill={useColors().text} />
+      <Path d={`M0 ${-radius}l6 -11h-12Z`} fill={useColors().text} />
     </>
   );
 }

@@ -32,6 +32,12 @@ test('the motion vector is one minute long', () => {
   expect(marker.vectorLength).toBe((2 / 10) * RADIUS);
 });
 
+test('the motion vector ends at the outer ring', () => {
+  const [marker] = projectTargets([buildTarget({ distanceNm: 9, groundSpeedKt: 120 })]);
+
+  expect(marker.vectorLength).toBe((1 / 10) * RADIUS);
+});
+
 test.each([
   [{ x: 5, y: -70 }, 'inner'],
   [{ x: 5, y: -74 }, 'outer'],

@@ -1,3 +1,5 @@
+import type { TrafficTarget } from '@/core/api/generated';
+
 import {
   computeBearingDeg,
   computeDistanceNm,
@@ -10,6 +12,8 @@ import type { TargetEstimate } from './tracking';
 
 const VECTOR_HOURS = 1 / 60;
 const MAX_VECTOR_LENGTH = 44;
+/** At a longer range a trail is hardly longer than its marker. */
+const MAX_TRAIL_RANGE_NM = 25;
 const MAX_TAP_DISTANCE = 32;
 
 export type ScopeGeometry = { center: Position; rangeNm: number; radius: number };
@@ -35,14 +39,24 @@ export function projectMarkers(
     return convertPolarToPoint(computeBearingDeg(center, position), distance);
   }
 
+  function computeVectorLength({ groundSpeedKt, trackDeg }: TrafficTarget, point: Point): number {
+    if (groundSpeedKt === null || trackDeg === null) return 0;
+    // With the track pointing up, the vector meets the outer ring directly above the marker.
+    const { x, y } = rotatePoint(point, -trackDeg);
+    const distanceToRing = y + Math.sqrt(Math.max(radius ** 2 - x ** 2, 0));
+    const length = groundSpeedKt * VECTOR_HOURS * pointsPerNm;
+    return Math.round(Math.min(length, MAX_VECTOR_LENGTH, distanceToRing));
+  }
+
   return estimates.map((estimate) => {
-    const vectorNm = (estimate.target.groundSpeedKt ?? 0) * VECTOR_HOURS;
+    const point = convertPolarToPoint(estimate.bearingDeg, estimate.distanceNm * pointsPerNm);
+    const trail = rangeNm <= MAX_TRAIL_RANGE_NM ? estimate.trail : [];
     return {
       id: estimate.target.icao24,
       estimate,
-      point: convertPolarToPoint(estimate.bearingDeg, estimate.distanceNm * pointsPerNm),
-      trail: estimate.trail.map(projectPosition).filter(({ x, y }) => Math.hypot(x, y) <= radius),
-      vectorLength: Math.round(Math.min(vectorNm * pointsPerNm, MAX_VECTOR_LENGTH)),
+      point,
+      trail: trail.map(projectPosition).filter(({ x, y }) => Math.hypot(x, y) <= radius),
+      vectorLength: computeVectorLength(estimate.target, point),
     };
   });
 }

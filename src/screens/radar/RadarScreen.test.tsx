@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import {
@@ -85,11 +86,13 @@ describe('scope', () => {
     const [, { width }] = screen.getByLabelText(/^Radar scope/).props.style;
 
     await act(() =>
-      fireGestureHandler(getByGestureTestId('scope-tap'), [{ x: width / 2, y: width / 2 }]),
+      fireGestureHandler(getByGestureTestId('scope-tap'), [
+        { state: State.ACTIVE, x: width / 2, y: width / 2 },
+      ]),
     );
 
     expect(screen.getByRole('heading', { name: 'N12345' })).toBeVisible();
-    for (const text of ['-175 ft', 'Pressure alt.', '122 kt', '0.3 NM', '090 °T']) {
+    for (const text of ['-175 ft', 'Press. alt.', '122 kt', '0.3 NM', '090°']) {
       expect(screen.getByText(text)).toBeVisible();
     }
   });
@@ -198,6 +201,18 @@ describe('polling', () => {
     expect(screen.queryByLabelText(/0 aircraft/)).toBeNull();
   });
 
+  test('the error stays on screen while the next poll is in flight', async () => {
+    const { user } = await renderLiveRadar();
+    mockServer.onGet('/traffic').networkError();
+    await user.press(screen.getByRole('radio', { name: '25 NM' }));
+    await screen.findByText('Traffic is unavailable');
+    mockServer.onGet('/traffic').reply(() => new Promise(() => {}));
+
+    await advanceTime(6);
+
+    expect(screen.getByText(/Can’t reach Tailscope/)).toBeVisible();
+  });
+
   test('says when the device is offline', async () => {
     await renderLiveRadar();
 
@@ -205,4 +220,13 @@ describe('polling', () => {
 
     expect(screen.getByText("You're offline")).toBeVisible();
   });
+});
+
+test('the airport field appears if there is no position after 15 s', async () => {
+  await renderRadar({ position: null });
+
+  await advanceTime(17);
+
+  expect(screen.getByText('Can’t find your position')).toBeVisible();
+  expect(screen.getByLabelText('Airport')).toBeVisible();
 });

@@ -56,7 +56,7 @@ export function TargetDetails({ estimate, headingDeg, onClose }: TargetDetailsPr
   return (
     <>
       <Column gap="sm" style={styles.body}>
-        <Row gap="md" style={styles.header}>
+        <Row gap="md">
           <AircraftIcon configuration={target.registration?.model.configuration ?? 'unknown'} />
           <Column fill>
             <Text role="heading" variant="identifierHeading">
@@ -73,13 +73,13 @@ export function TargetDetails({ estimate, headingDeg, onClose }: TargetDetailsPr
         <StatRow>
           {target.onGround && <Stat label="Altitude" value="Ground" />}
           {target.altitudeFt !== null && (
-            <Stat label="Pressure alt." value={formatNumber(target.altitudeFt)} unit="ft" />
+            <Stat label="Press. alt." value={formatNumber(target.altitudeFt)} unit="ft" />
           )}
           {target.groundSpeedKt !== null && (
             <Stat label="Speed" value={formatNumber(target.groundSpeedKt)} unit="kt" />
           )}
           <Stat label="Distance" value={formatNumber(distanceNm, 1)} unit="NM" />
-          <Stat label="Bearing" value={formatDirection(bearingDeg)} unit="°T" />
+          <Stat label="Bearing" value={`${formatDirection(bearingDeg)}°`} />
         </StatRow>
       </Column>
       <Divider />
@@ -89,6 +89,5 @@ export function TargetDetails({ estimate, headingDeg, onClose }: TargetDetailsPr
 }
 
 const styles = StyleSheet.create({
-  body: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  header: { marginRight: -spacing.md },
+  body: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.md },
 });

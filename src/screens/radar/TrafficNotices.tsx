@@ -9,7 +9,7 @@ import { Row } from '@/ui/Stack';
 
 import type { Traffic } from './useTraffic';
 
-function FeedBanner({ traffic: { feed, query } }: { traffic: Traffic }): ReactNode {
+function FeedBanner({ traffic: { feed, error, refetch } }: { traffic: Traffic }): ReactNode {
   if (feed.status === 'offline') {
     return (
       <Banner
@@ -29,8 +29,8 @@ function FeedBanner({ traffic: { feed, query } }: { traffic: Traffic }): ReactNo
       tone={isDelayed ? 'warning' : 'danger'}
       icon={isDelayed ? 'clock-alert-outline' : 'alert-circle-outline'}
       title={isDelayed ? 'Traffic is delayed' : 'Traffic is unavailable'}
-      message={query.error ? getProblem(query.error).message : consequence}
-      action={{ label: 'Retry', onPress: query.refetch }}
+      message={error ? getProblem(error).message : consequence}
+      action={{ label: 'Retry', onPress: refetch }}
     />
   );
 }

@@ -1,6 +1,6 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import type { Query } from '@/components/QueryState';
 import { useIsOnline } from '@/core/deviceState';
 import { getFeedState, type FeedState } from '@/core/traffic/feedState';
 import { filterTraffic, type FilteredTraffic, type TrafficFilter } from '@/core/traffic/filters';
@@ -11,7 +11,9 @@ import { estimateTargets, mergeResponse, type TargetHistories } from '@/core/tra
 
 export type Traffic = FilteredTraffic & {
   feed: FeedState;
-  query: Query<unknown>;
+  /** Null if the latest poll succeeded. */
+  error: Error | null;
+  refetch: () => unknown;
   /** The latest response, which can be for an earlier center or range. */
   latestResponse: ReceivedTraffic | undefined;
 };
@@ -33,10 +35,18 @@ function useTracking(response: ReceivedTraffic | undefined): TrackingState {
   return state;
 }
 
+/** `query.error` itself is cleared at the start of each poll of a query that has no data. */
+function useLatestError(query: UseQueryResult): Error | null {
+  const [error, setError] = useState(query.error);
+  if (query.error && query.error !== error) setError(query.error);
+  return query.errorUpdatedAt > query.dataUpdatedAt ? error : null;
+}
+
 /** Polls the server and returns the traffic around `center` as of `time`. */
 export function useTraffic({ center, filter, time, isEnabled }: TrafficOptions): Traffic {
   const isOnline = useIsOnline();
   const query = useTrafficQuery(center, filter.rangeNm, isEnabled);
+  const error = useLatestError(query);
   const { latestResponse, histories } = useTracking(query.data);
 
   const serverTimeMs = latestResponse ? estimateServerTimeMs(latestResponse, time) : time.wallMs;
@@ -47,8 +57,13 @@ export function useTraffic({ center, filter, time, isEnabled }: TrafficOptions):
         staleAfterSeconds: latestResponse.staleAfterSeconds,
       })
     : [];
-  // `query.error` is cleared at the start of each poll of a query that has no data.
-  const hasRequestFailed = query.errorUpdatedAt > query.dataUpdatedAt;
+  const hasRequestFailed = error !== null;
   const feed = getFeedState({ response: query.data, serverTimeMs, isOnline, hasRequestFailed });
-  return { ...filterTraffic(estimates, filter), feed, query, latestResponse };
+  return {
+    ...filterTraffic(estimates, filter),
+    feed,
+    error,
+    refetch: query.refetch,
+    latestResponse,
+  };
 }
