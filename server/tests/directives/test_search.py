@@ -72,6 +72,7 @@ def test_acceptance_check_3_paid_filter_is_refused_to_a_free_user(client, query)
         ("STABIL", ["2013-02-13"]),
         ("cracking", ["2013-02-13"]),
         ("62701-02", ["2013-02-13"]),
+        ("pa28 cable", ["2013-02-13"]),
         ("piper seats", ["2013-02-13"]),
         ('"seat" (rails', ["2011-10-09"]),
         ("seat OR * NOT \0", []),

@@ -23,6 +23,7 @@ import { spacing } from '@/ui/theme';
 import { ResultsHeader } from './ResultsHeader';
 import { SavedAircraftSection } from './SavedAircraftSection';
 import { SearchForm } from './SearchForm';
+import { TailNumberShortcut } from './TailNumberShortcut';
 import { useDirectiveSearch } from './useDirectiveSearch';
 
 /** Shows why a further page is missing, so that a partial list never looks complete. */
@@ -65,6 +66,7 @@ export function DirectivesScreen(): ReactNode {
           <Column gap="md">
             <SearchForm {...state} />
             {!hasSearchText(state.search) && <SavedAircraftSection />}
+            <TailNumberShortcut text={state.search.q} />
             <QueryState query={query} skeleton={<ListSkeleton />} />
             {firstPage && <DatasetNotice dataset={firstPage.dataset} />}
             {firstPage && <ResultsHeader page={firstPage} {...state} />}

@@ -140,7 +140,7 @@ def import_pages(
 def get_sync_cursor(session: Session, now: datetime) -> datetime | None:
     """Return the time after which to request changes, or None if a full import is due."""
     dataset = session.get(Dataset, "directives")
-    # DRS's date filter omits deleted and undated documents, so each month starts with a full import.
+    # DRS's date filter omits deleted and undated documents, so each month's first run is full.
     if dataset is None or f"{dataset.imported_at:%Y-%m}" != f"{now:%Y-%m}":
         return None
     return dataset.sync_cursor

@@ -10,6 +10,7 @@ from sqlalchemy.orm import Session
 MIN_PREFIX_LENGTH = 3
 
 TOKEN_PATTERN = re.compile(r"[^\W_]+")
+RUN_PATTERN = re.compile(r"\d+|[^\W\d_]+")
 # Removed so that "switches" finds "switch" and "cracking" finds "cracks".
 INFLECTION_PATTERN = re.compile(r"(?<=[a-z]{4})(?:ies|ing|es|ed|y)$|(?<=[a-z]{2}[a-rt-z])s$")
 
@@ -26,19 +27,22 @@ def rebuild_keyword_index(session: Session) -> None:
     )
 
 
-def build_phrase(word: str) -> str:
-    """Return an FTS5 phrase, or "" if `word` is only punctuation. "O-320" gives '"o 320"*'."""
-    tokens = TOKEN_PATTERN.findall(word.lower())
-    if not tokens:
-        return ""
+def build_phrase(tokens: list[str]) -> str:
     if len(tokens[-1]) < MIN_PREFIX_LENGTH:
         return f'"{" ".join(tokens)}"'
     return f'"{INFLECTION_PATTERN.sub("", " ".join(tokens))}"*'
 
 
+def build_term(word: str) -> str:
+    """Return an FTS5 expression that also allows for an omitted dash: "o320" finds "O-320"."""
+    phrases = {build_phrase(pattern.findall(word)) for pattern in (TOKEN_PATTERN, RUN_PATTERN)}
+    return f"({' OR '.join(sorted(phrases))})"
+
+
 def find_row_ids(session: Session, keywords: str, *, is_subject_only: bool = False) -> set[int]:
     """Return the `row_id` of each directive that contains every word of `keywords`."""
-    expression = " ".join(dict.fromkeys(filter(None, map(build_phrase, keywords.split()))))
+    words = filter(TOKEN_PATTERN.search, dict.fromkeys(keywords.lower().split()))
+    expression = " AND ".join(map(build_term, words))
     if not expression:
         return set()
     if is_subject_only:

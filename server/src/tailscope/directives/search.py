@@ -2,7 +2,7 @@
 
 import re
 from collections import Counter
-from collections.abc import Sequence
+from dataclasses import dataclass
 from datetime import datetime
 from typing import NamedTuple
 
@@ -36,45 +36,60 @@ class SearchEntry(NamedTuple):
     status: DirectiveStatus
 
 
-def load_entries(session: Session) -> list[SearchEntry]:
-    """Return every directive, newest first."""
+@dataclass(frozen=True, kw_only=True)
+class SearchIndex:
+    # Newest first.
+    entries: list[SearchEntry]
+    indexes_by_row_id: dict[int, int]
+    # Each list holds all revisions of one number.
+    entries_by_base_key: dict[str, list[SearchEntry]]
+
+    def list_entries(self, row_ids: set[int]) -> list[SearchEntry]:
+        indexes = [self.indexes_by_row_id.get(row_id) for row_id in row_ids]
+        return [self.entries[index] for index in sorted(i for i in indexes if i is not None)]
+
+
+def build_search_index(session: Session) -> SearchIndex:
     columns = [getattr(Directive, name) for name in SearchEntry._fields]
     rows = session.execute(
         select(*columns).order_by(Directive.sort_key.desc(), Directive.status, Directive.id)
     )
-    return [SearchEntry(*row) for row in rows]
+    entries = [SearchEntry(*row) for row in rows]
+    entries_by_base_key: dict[str, list[SearchEntry]] = {}
+    for entry in entries:
+        entries_by_base_key.setdefault(entry.sort_key.split()[0], []).append(entry)
+    return SearchIndex(
+        entries=entries,
+        indexes_by_row_id={entry.row_id: index for index, entry in enumerate(entries)},
+        entries_by_base_key=entries_by_base_key,
+    )
 
 
-entry_cache = DatasetCache("directives", load_entries)
+index_cache = DatasetCache("directives", build_search_index)
 
 
-def filter_by_number(entries: Sequence[SearchEntry], text: str) -> list[SearchEntry]:
+def find_by_number(index: SearchIndex, text: str) -> list[SearchEntry]:
     """Return every revision of the number, because a logbook often omits the revision."""
     number = parse_number(text)
-    if number is None:
-        return []
-    base_sort_key = number.base_sort_key
-    return [entry for entry in entries if entry.sort_key.startswith(base_sort_key)]
+    return index.entries_by_base_key.get(number.base_sort_key, []) if number else []
 
 
-def filter_by_text(session: Session, entries: list[SearchEntry], text: str) -> list[SearchEntry]:
+def find_by_text(session: Session, index: SearchIndex, text: str) -> list[SearchEntry]:
     """Return the matches, with those in the number or subject first."""
     row_ids = find_row_ids(session, text)
     best_row_ids = find_row_ids(session, text, is_subject_only=True)
     if match := NUMBER_START_PATTERN.fullmatch(replace_dashes(text)):
-        best_row_ids |= {entry.row_id for entry in entries if entry.number.startswith(match[1])}
-    other_row_ids = row_ids - best_row_ids
-    return [entry for entry in entries if entry.row_id in best_row_ids] + [
-        entry for entry in entries if entry.row_id in other_row_ids
-    ]
+        best_row_ids |= {
+            entry.row_id for entry in index.entries if entry.number.startswith(match[1])
+        }
+    return index.list_entries(best_row_ids) + index.list_entries(row_ids - best_row_ids)
 
 
 def find_entries(
-    session: Session, entries: list[SearchEntry], search: DirectiveSearch
+    session: Session, index: SearchIndex, search: DirectiveSearch
 ) -> tuple[list[SearchEntry], list[SearchEntry]]:
     """Return the matches of every status, and the keyword's matches that are of another kind."""
-    if search.q:
-        entries = filter_by_text(session, entries, search.q)
+    entries = find_by_text(session, index, search.q) if search.q else index.entries
     if search.make or search.model:
         ids = find_directive_ids(session, kind=search.kind, make=search.make, model=search.model)
         return [entry for entry in entries if entry.id in ids], []
@@ -93,13 +108,13 @@ def filter_by_status(entries: list[SearchEntry], search: DirectiveSearch) -> lis
 def search_directives(
     session: Session, search: DirectiveSearch, *, is_paid: bool, now: datetime
 ) -> DirectivePage:
-    all_entries = entry_cache.get_value(session)
+    index = index_cache.get_value(session)
     historical_count = 0
     other_entries: list[SearchEntry] = []
     # A whole number identifies its directive, so the other fields do not apply to it.
-    entries = filter_by_number(all_entries, search.q)
+    entries = find_by_number(index, search.q)
     if not entries:
-        entries_of_any_status, other_entries = find_entries(session, all_entries, search)
+        entries_of_any_status, other_entries = find_entries(session, index, search)
         entries = filter_by_status(entries_of_any_status, search)
         historical_count = len(entries_of_any_status) - len(entries)
 

@@ -8,7 +8,7 @@ PRODUCT = r"(?:AIRPLANES?|AIRCRAFT|HELICOPTERS?|ROTORCRAFT|GLIDERS?|SAILPLANES?|
 
 # Printed texts have a lowercase L for the digit 1: "l72S11074".
 MISPRINTED_ONE_PATTERN = re.compile(r"\bl(?=\d)|(?<=\d)l(?![a-z])")
-TOKEN_PATTERN = re.compile(r"(?<!,)\d\d?,\d{3}\b(?!,\d)|-?\w+(?:[-./]\w+)*|[^\w\s\"'“”‘’]")
+TOKEN_PATTERN = re.compile(r"(?<!,)\d\d?,\d{3}\b(?!,\d)|-?\w+(?:[-./]\w+)*|[^\w\s\"'“”\u2018’]")
 
 SERIAL_REPLACEMENTS = [
     (r"SERIAL(?:[- ]?NUMBER(?:S|ED|\(S\))?| NOS?\b\.?|S)?|S/N(?:['’]?S\b)?|\bM?SNS?\b", " SERIAL "),
