@@ -10,18 +10,15 @@ export type Query<Data> = { data: Data | undefined; error: unknown; refetch: () 
 
 export const OFFLINE_TITLE = "You're offline";
 
+export function OfflineBanner({ message }: { message: string }): ReactNode {
+  return <Banner tone="neutral" icon="cloud-off-outline" title={OFFLINE_TITLE} message={message} />;
+}
+
 /** Shown above cached data while the device is offline or the last request failed. */
 export function QueryBanner({ query }: { query: Query<unknown> }): ReactNode {
   const isOnline = useIsOnline();
   if (!isOnline) {
-    return (
-      <Banner
-        tone="neutral"
-        icon="cloud-off-outline"
-        title={OFFLINE_TITLE}
-        message="Showing what was last loaded."
-      />
-    );
+    return <OfflineBanner message="Showing what was last loaded." />;
   }
   if (!query.error) return null;
   return (

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import dayjs from 'dayjs';
 
 import { billingWithoutPlans } from '@/core/services/billing';
 import { createAccountServices } from '@test/account';
@@ -94,6 +95,17 @@ test('Retry loads the plans after the store was unavailable', async () => {
   await pressButton(user, 'Retry');
 
   expect(await screen.findByRole('button', { name: TRIAL_LABEL })).toBeVisible();
+});
+
+test('acceptance check 12: Type Data leads to the Paywall after an unconverted trial', async () => {
+  const expiresAt = dayjs().subtract(1, 'day').toISOString();
+  const purchase = buildPurchase({ tier: 'trial', expiresAt, willRenew: false });
+  const services = createAccountServices({ purchase });
+  const { user } = await renderApp({ path: 'aircraft/N12345/type-data', services });
+
+  await pressButton(user, 'See plans');
+
+  expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeVisible();
 });
 
 describe('with the production billing service', () => {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { OFFLINE_TITLE, type Query } from '@/components/QueryState';
+import { OfflineBanner, type Query } from '@/components/QueryState';
 import { useRequireSignIn, useSession } from '@/core/accounts/hooks';
 import { useIsOnline } from '@/core/deviceState';
 import type { Plan } from '@/core/services/billing';
@@ -29,14 +29,7 @@ export function PlansPlaceholder({ query }: { query: Query<Plan[]> }): ReactNode
     );
   }
   if (!isOnline) {
-    return (
-      <Banner
-        tone="neutral"
-        icon="cloud-off-outline"
-        title={OFFLINE_TITLE}
-        message="The plans will load as soon as you reconnect."
-      />
-    );
+    return <OfflineBanner message="The plans will load as soon as you reconnect." />;
   }
   if (query.error) {
     return (
