@@ -3,6 +3,7 @@
 from datetime import date, datetime, timedelta
 from uuid import uuid4
 
+from sqlalchemy import update
 from sqlalchemy.orm import Session
 
 from tailscope.datasets.models import Dataset, DatasetName
@@ -24,6 +25,11 @@ def get_dataset_status(session: Session, name: DatasetName, *, now: datetime) ->
     return DatasetStatus(
         name=name, state=state, source_date=dataset.source_date, row_count=dataset.row_count
     )
+
+
+def lock_datasets(session: Session) -> None:
+    """Take the reference file's write lock, so that a dataset read next stays as read."""
+    session.execute(update(Dataset).values(name=Dataset.name))
 
 
 def record_import(

@@ -14,7 +14,7 @@ from sqlalchemy.orm import Session
 
 from tailscope.datasets.importing import DataImportError
 from tailscope.datasets.models import Dataset
-from tailscope.datasets.service import record_import
+from tailscope.datasets.service import lock_datasets, record_import
 from tailscope.directives.drs.documents import (
     DOCUMENT_TYPES,
     FINAL_RULES,
@@ -92,6 +92,7 @@ def import_pages(
     is_download: bool = False,
 ) -> ImportResult:
     """Import a full listing, or the changes since `previous_cursor`."""
+    lock_datasets(session)
     previous_dataset = session.get(Dataset, "directives")
     if previous_dataset is not None and previous_dataset.is_sample:
         session.execute(delete(Directive))
