@@ -34,7 +34,7 @@ def get_aircraft(
 
 
 @router.get("/search")
-def search_aircraft(
+async def search_aircraft(
     q: Annotated[str, Query(max_length=MAX_QUERY_LENGTH)],
     session_factory: SessionFactory,
     now: CurrentTime,
@@ -44,7 +44,8 @@ def search_aircraft(
 ) -> SearchResults:
     """Find models and registrations. A query of fewer than 2 characters matches nothing."""
     query = q if len(q.strip()) >= MIN_QUERY_LENGTH else ""
-    # DatabaseSession would add two switches of thread to a request that every keystroke sends.
+    # These short, indexed reads run on the event loop: in the thread pool, contention for the GIL
+    # halves the request rate.
     with session_factory() as session:
         models = search.search_models(session, query)
         registrations, registration_count = search.search_registrations(session, query, limit=limit)

@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 
-from sqlalchemy import case, func, select
+from sqlalchemy import String, bindparam, case, func, select
 from sqlalchemy.orm import Session
 
 from tailscope.aircraft.identifiers import build_model_id, normalize_designator, split_words
@@ -22,6 +22,21 @@ IS_SEARCHABLE = case(
     (AircraftModel.certification == "type_certificated", True),
     else_=AircraftModel.registration_count > 0,
 )
+
+# These queries read a range of the primary key in its own order, so none has to sort.
+PREFIX = bindparam("prefix", type_=String)
+# "~" sorts after every letter and digit.
+HAS_PREFIX = Registration.tail_number.between(PREFIX, PREFIX + "~")
+IS_LEADING = (Registration.status != "deregistered") | (Registration.tail_number == PREFIX)
+COUNT_QUERY = select(func.count()).where(HAS_PREFIX)
+REGISTRATIONS_QUERY = (
+    select(Registration)
+    .where(HAS_PREFIX)
+    .order_by(Registration.tail_number)
+    .limit(bindparam("limit"))
+)
+LEADING_REGISTRATIONS_QUERY = REGISTRATIONS_QUERY.where(IS_LEADING)
+TRAILING_REGISTRATIONS_QUERY = REGISTRATIONS_QUERY.where(~IS_LEADING)
 
 
 def build_model_index(session: Session) -> ModelIndex:
@@ -54,21 +69,13 @@ def search_registrations(
     prefix = parse_tail_number(query)
     if prefix is None:
         return [], 0
-    # A range uses the primary key. "~" sorts after every letter and digit.
-    has_prefix = Registration.tail_number.between(prefix, f"{prefix}~")
-    registrations = session.scalars(
-        select(Registration)
-        .where(has_prefix)
-        .order_by(
-            Registration.tail_number != prefix,
-            Registration.status == "deregistered",
-            Registration.tail_number,
-        )
-        .limit(limit)
-    ).all()
-    if len(registrations) < limit:
-        return list(registrations), len(registrations)
-    return list(registrations), session.scalars(select(func.count()).where(has_prefix)).one()
+    parameters = {"prefix": prefix, "limit": limit}
+    total_count = session.connection().execute(COUNT_QUERY, parameters).scalar_one()
+    registrations: list[Registration] = []
+    for registration_query in (LEADING_REGISTRATIONS_QUERY, TRAILING_REGISTRATIONS_QUERY):
+        if len(registrations) < min(limit, total_count):
+            registrations += session.scalars(registration_query, parameters)
+    return registrations[:limit], total_count
 
 
 def list_popular_models(session: Session, *, limit: int) -> list[ModelSummary]:
