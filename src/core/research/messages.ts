@@ -9,7 +9,7 @@ export type Message = { title: string; message: string };
 
 const MAX_NAMED_MODEL_COUNT = 3;
 
-const segmentNames: Record<Product, string> = {
+export const segmentNames: Record<Product, string> = {
   airframe: 'Airframe',
   engine: 'Engine',
   propeller: 'Propeller',

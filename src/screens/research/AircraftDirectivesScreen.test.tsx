@@ -54,6 +54,7 @@ test('a chosen engine is stored and sent to the server', async () => {
   await user.press(await screen.findByRole('radio', { name: /O-320-H2AD/ }));
 
   await waitFor(() => expect(getLastRequestParams().engineModel).toBe('O-320-H2AD'));
+  await screen.findByText('80-14-07');
   expect(await equipmentStore.getRecord(EQUIPMENT_ID)).toMatchObject({ engine: exactEngine });
 });
 

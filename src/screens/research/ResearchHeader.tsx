@@ -1,15 +1,20 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { DatasetNotice } from '@/components/DatasetNotice';
 import { QueryBanner, type Query } from '@/components/QueryState';
 import type { AircraftDirectives } from '@/core/api/generated';
 import { describeDataset } from '@/core/datasets';
 import { joinFacts } from '@/core/format';
-import { getSegmentLabel } from '@/core/research/messages';
+import { getSegmentLabel, segmentNames } from '@/core/research/messages';
 import { PRODUCTS, type Product } from '@/core/research/products';
 import { SegmentedControl } from '@/ui/SegmentedControl';
 import { Column } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+
+// In narrower windows the four segments fit only without these. The list repeats both.
+const MIN_WIDTH_FOR_COUNTS = 360;
+const MIN_WIDTH_FOR_LOCKS = 390;
 
 type ResearchHeaderProps = {
   directives: AircraftDirectives;
@@ -25,6 +30,7 @@ export function ResearchHeader({
   onChangeProduct,
 }: ResearchHeaderProps): ReactNode {
   const { tailNumber, serialNumber, make, model } = directives.aircraft;
+  const { width } = useWindowDimensions();
   const modelName = `${make} ${model}`;
   return (
     <>
@@ -46,8 +52,11 @@ export function ResearchHeader({
         onChange={onChangeProduct}
         segments={PRODUCTS.map((value) => ({
           value,
-          label: getSegmentLabel(directives, value),
-          isLocked: directives[value].isLocked,
+          label:
+            width >= MIN_WIDTH_FOR_COUNTS
+              ? getSegmentLabel(directives, value)
+              : segmentNames[value],
+          isLocked: width >= MIN_WIDTH_FOR_LOCKS && directives[value].isLocked,
         }))}
       />
       <QueryBanner query={query} />

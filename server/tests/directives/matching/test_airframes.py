@@ -149,3 +149,14 @@ def test_model_that_only_the_text_names_is_matched(make, model, expected_bases):
     match = match_airframe(DirectiveIndex([directive]), make, model)
 
     assert get_bases_by_id(match) == expected_bases
+
+
+def test_name_in_an_appliance_directive_does_not_hide_the_base_model():
+    index = DirectiveIndex(
+        [
+            build_directive("airframe", "Piper Aircraft Inc.", "PA-31"),
+            build_directive("heater", "Janitrol", "PA-31", "PA-31-310", kind="appliance"),
+        ]
+    )
+
+    assert get_ids(match_airframe(index, "PIPER", "PA-31-310")) == {"airframe", "heater"}

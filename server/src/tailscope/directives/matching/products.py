@@ -64,8 +64,9 @@ def match_airframe(
     )
     closest_matches = {}
     if not any(listed_model.has_own_directive for listed_model in equal_matches):
-        # A listed name without directives, such as BAe 146, can be a type but is not a variant.
-        find_models = lookup.find_variants if equal_matches else lookup.find_closest
+        # A name in historical directives is a real model or type (BAe 146), so it has no base.
+        is_known = any(listed_model.kind == "aircraft" for listed_model in equal_matches)
+        find_models = lookup.find_variants if is_known else lookup.find_closest
         closest_matches = merge_matches(map(find_models, designators))
     matches = merge_matches([equal_matches, closest_matches])
     return ProductMatch(
