@@ -13,7 +13,7 @@ test('a buyer filters, sorts and opens a listing without an account', async ({ p
   await page.getByRole('button', { name: 'Newest first' }).click();
   await page.getByRole('radio', { name: 'Highest price first' }).click();
 
-  await expect(page.getByText(/^\$[\d,]+$/)).toHaveText(['$128,000', '$112,000']);
+  await expect(page.getByText(/^\$[\d,]+$/)).toHaveText(['$495,000', '$128,000', '$112,000']);
 
   await page.getByText('$112,000').click();
   await page.getByRole('button', { name: 'Specifications' }).click();

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import type { ListingFacet, ListListingsParams } from '../api/generated';
 import { allowBlank, createPriceSchema, yearSchema, type TextSchema } from './form';
 import { formatPrice } from './format';
+import type { ListingFacet, ListListingsParams } from '../api/generated';
 
 export type ListingSort = NonNullable<ListListingsParams['sort']>;
 

@@ -1,5 +1,5 @@
-import openApi from '../../../server/openapi.json';
 import { listingLimits } from './limits';
+import openApi from '../../../server/openapi.json';
 
 test('the limits equal the server’s', () => {
   const { ListingCreate, ListingUpdate, ListingAbuseReportCreate } = openApi.components.schemas;

@@ -2,8 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import { shrinkToJpeg } from '../images';
-import type { ImageFileService } from '../services/imageFiles';
 import { getPhotoFileName, type DraftPhoto } from './form';
+import type { ImageFileService } from '../services/imageFiles';
 
 /** The largest size that the server keeps. */
 const MAX_PHOTO_SIDE_PX = 2048;

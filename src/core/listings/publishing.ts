@@ -5,9 +5,9 @@ import {
   type ListingDetail,
 } from '../api/generated';
 import { UPLOAD_TIMEOUT_MS } from '../images';
-import type { ImageFileService } from '../services/imageFiles';
 import { getPhotoFileName, type ValidListing } from './form';
 import { listingLimits } from './limits';
+import type { ImageFileService } from '../services/imageFiles';
 
 export type UploadProgress = {
   photoNumber: number;

@@ -9,6 +9,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { listingLimits } from './limits';
 import { useSession } from '../accounts/hooks';
 import {
   getListing,
@@ -23,7 +24,6 @@ import {
   type ListListingsParams,
 } from '../api/generated';
 import { listUniqueItems } from '../api/pages';
-import { listingLimits } from './limits';
 
 /** The first element of the key of every query that a change to a listing can affect. */
 export const LISTINGS_KEY = 'listings';

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
+import { AbuseReportSheet } from '@/components/AbuseReportSheet';
 import { useRequireSignIn } from '@/core/accounts/hooks';
 import {
   reportListing,
@@ -9,7 +10,6 @@ import {
 import { formatDate } from '@/core/format';
 import { abuseReasonLabels } from '@/core/listings/format';
 import { useListingMutation } from '@/core/listings/queries';
-import { AbuseReportSheet } from '@/components/AbuseReportSheet';
 import { CardList } from '@/ui/Card';
 import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';

@@ -61,7 +61,7 @@ export function OwnListingCard({ listing, userId }: OwnListingCardProps): ReactN
           <ModerationNotice listingId={listing.id} />
         </Column>
       )}
-      <Row wrap justify="space-around" style={styles.actions}>
+      <Row wrap justify="space-evenly" style={styles.actions}>
         {!isModerated(listing.state) && (
           <TextButton
             label="Edit"
@@ -83,4 +83,4 @@ export function OwnListingCard({ listing, userId }: OwnListingCardProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({ actions: { columnGap: spacing.sm } });
+const styles = StyleSheet.create({ actions: { paddingHorizontal: spacing.xs } });
