@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { Circle, Defs, Path, RadialGradient, Stop, Text as SvgText } from 'react-native-svg';
 
-import { convertPolarToPoint } from '@/core/traffic/geometry';
 import type { Box } from '@/core/traffic/boxIndex';
+import { convertPolarToPoint } from '@/core/traffic/geometry';
 import { scopeColors } from '@/ui/radarColors';
 import { useColors } from '@/ui/theme';
 import { fonts } from '@/ui/typography';
