@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 
 import cases from '@test/fixtures/tailNumbers.json';
+
 import { isValidTailNumber, normalizeTailNumber, parseTailNumber } from './tailNumber';
 
 // The server's tests run the same cases.
