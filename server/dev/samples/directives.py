@@ -23,24 +23,13 @@ from tailscope.settings import Settings
 DATA_DIRECTORY = Path(__file__).parent / "directive_data"
 SOURCE_DATE = date(2026, 8, 30)
 
-DEFAULT_COLUMNS: dict[str, Any] = {
-    "is_emergency": False,
-    "is_recurring": False,
-    "is_final_rule": True,
-    "is_historical": False,
-    "is_rescission_notice": False,
-    "predecessor_numbers": [],
-    "successor_numbers": [],
-    "product_subtypes": [],
-}
-
 
 def build_directive(columns: dict[str, Any]) -> Directive:
     return Directive(
         id=f"sample-{columns['number'].replace(' ', '-')}",
         sort_key=get_sort_key(columns["number"]),
         source_hash=sha256(repr(columns).encode()).hexdigest(),
-        **DEFAULT_COLUMNS | columns,
+        **columns,
     )
 
 

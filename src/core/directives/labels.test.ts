@@ -1,4 +1,5 @@
 import { buildDirectiveSummary } from '@test/fixtures/directives';
+
 import { describeStatus } from './labels';
 
 test.each([

@@ -7,6 +7,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import type { DirectiveSearch } from './search';
 import {
   getDirective,
   listDirectives,
@@ -15,7 +16,6 @@ import {
   type DirectiveDetail,
   type DirectivePage,
 } from '../api/generated';
-import type { DirectiveSearch } from './search';
 
 export function useDirectiveQuery(directiveId: string): UseQueryResult<DirectiveDetail> {
   return useQuery({

@@ -3,6 +3,7 @@ import {
   buildDirectiveSummary,
   buildSupersedureChain,
 } from '@test/fixtures/directives';
+
 import { getStatusNotice } from './statusNotice';
 
 const newest = buildDirectiveSummary({ number: '2026-17-04', effectiveDate: '2026-10-01' });

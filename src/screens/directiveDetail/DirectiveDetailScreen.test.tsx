@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 
 import { DIRECTIVE_DISCLAIMER } from '@/core/disclaimer';
-
 import {
   buildDirectiveDetail,
   buildDirectiveSummary,

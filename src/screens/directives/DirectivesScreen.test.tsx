@@ -1,7 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { DIRECTIVE_DISCLAIMER } from '@/core/disclaimer';
-
 import {
   buildDirectiveDetail,
   buildDirectivePage,

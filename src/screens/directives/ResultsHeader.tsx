@@ -6,7 +6,6 @@ import { hasSearchText, listOmittedResults } from '@/core/directives/search';
 import { Badge } from '@/ui/Badge';
 import { CardList } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
-
 import { ListRow } from '@/ui/ListRow';
 import { Section, SectionHeader } from '@/ui/Section';
 

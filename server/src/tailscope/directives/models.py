@@ -36,23 +36,23 @@ class Directive(Base):
     amendment: Mapped[str | None]
     docket: Mapped[str | None]
     document_url: Mapped[str | None]
-    is_emergency: Mapped[bool]
+    is_emergency: Mapped[bool] = mapped_column(default=False)
     # False means that the available text does not say so, not that the action is one-time.
-    is_recurring: Mapped[bool]
+    is_recurring: Mapped[bool] = mapped_column(default=False)
     source_hash: Mapped[str]
 
     # The document's own statements, from which resolve_supersedure derives the next two columns.
-    is_final_rule: Mapped[bool]
-    is_historical: Mapped[bool]
-    is_rescission_notice: Mapped[bool]
-    predecessor_numbers: Mapped[list[str]] = mapped_column(JSON, deferred=True)
-    successor_numbers: Mapped[list[str]] = mapped_column(JSON, deferred=True)
+    is_final_rule: Mapped[bool] = mapped_column(default=True)
+    is_historical: Mapped[bool] = mapped_column(default=False)
+    is_rescission_notice: Mapped[bool] = mapped_column(default=False)
+    predecessor_numbers: Mapped[list[str]] = mapped_column(JSON, default=list, deferred=True)
+    successor_numbers: Mapped[list[str]] = mapped_column(JSON, default=list, deferred=True)
     status: Mapped[DirectiveStatus] = mapped_column(String, default="current")
     superseded_by: Mapped[str | None]
 
     title: Mapped[str | None]
     # DRS's product subtypes, such as "Small Airplane" and "Rotorcraft". Often empty.
-    product_subtypes: Mapped[list[str]] = mapped_column(JSON)
+    product_subtypes: Mapped[list[str]] = mapped_column(JSON, default=list)
     # Independent lists: DRS does not say which make a model belongs to.
     makes: Mapped[list[str]] = mapped_column(JSON)
     models: Mapped[list[str]] = mapped_column(JSON)
