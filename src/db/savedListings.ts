@@ -28,6 +28,15 @@ const snapshotSchema: z.ZodType<ListingSummary> = z.object({
   publishedAt: z.string().nullable(),
   thumbnailUrl: z.string().nullable(),
   photoCount: z.number(),
+  marketEstimate: z
+    .object({
+      lowUsd: z.number(),
+      medianUsd: z.number(),
+      highUsd: z.number(),
+      comparableCount: z.number(),
+      includesOutlier: z.boolean(),
+    })
+    .nullable(),
 });
 
 const savedListingSchema = z.object({

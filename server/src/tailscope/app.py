@@ -24,6 +24,7 @@ from tailscope.errors import ApiError, ErrorBody, handle_exception
 from tailscope.health import router as health_router
 from tailscope.listings.routes import router as listings_router
 from tailscope.logs import RequestLogMiddleware
+from tailscope.market.routes import router as market_router
 from tailscope.messages.events import EventBroker
 from tailscope.messages.routes import router as messages_router
 from tailscope.messages.websocket import MAX_FRAME_BYTES
@@ -48,6 +49,7 @@ ROUTERS = [
     entitlements_router,
     health_router,
     listings_router,
+    market_router,
     messages_router,
     research_router,
     scan_router,

@@ -10,7 +10,7 @@ from tailscope.accounts.models import User
 from tailscope.aircraft.identifiers import normalize_designator
 from tailscope.listings.identity import get_make_key
 from tailscope.listings.models import PUBLIC_STATES, Listing
-from tailscope.listings.responses import summarize_listing
+from tailscope.listings.responses import summarize_with_estimates
 from tailscope.listings.schemas import (
     ListingPage,
     ListingQuery,
@@ -76,7 +76,7 @@ def get_listing_page(session: Session, query: ListingQuery) -> ListingPage:
         last_listing = listings[query.limit - 1]
         next_cursor = encode_cursor(getattr(last_listing, sort_column.key), last_listing.id)
     return ListingPage(
-        items=[summarize_listing(listing) for listing in listings[: query.limit]],
+        items=summarize_with_estimates(session, listings[: query.limit]),
         total_count=total_count,
         next_cursor=next_cursor,
     )

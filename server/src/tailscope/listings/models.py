@@ -39,8 +39,18 @@ class Listing(Base):
         ),
         Index("ix_listings_price", "state", "price_usd", "id", "year", *KEY_COLUMNS),
         Index("ix_listings_make", "state", *KEY_COLUMNS, "year", "price_usd", "published_at", "id"),
-        Index("ix_listings_model_comparables", "model_id", "year"),
-        Index("ix_listings_family_comparables", "family", "year"),
+        Index(
+            "ix_listings_comparables",
+            "make_key",
+            "model_key",
+            "published_at",
+            "id",
+            "state",
+            "price_usd",
+            "year",
+            "tail_number",
+            "is_sample",
+        ),
     )
 
     # A UUID from the client, so that a repeated request creates no duplicate.

@@ -1,5 +1,6 @@
 """Builds response bodies from listing rows."""
 
+from collections.abc import Sequence
 from datetime import datetime
 
 from sqlalchemy.orm import Session
@@ -15,6 +16,7 @@ from tailscope.listings.schemas import (
     RegistryCheck,
     Seller,
 )
+from tailscope.market.service import estimate_listing_prices
 
 
 def build_photo_links(listing: Listing, photo_id: str) -> ListingPhotoLinks:
@@ -30,6 +32,14 @@ def summarize_listing(listing: Listing) -> ListingSummary:
     return summary
 
 
+def summarize_with_estimates(session: Session, listings: Sequence[Listing]) -> list[ListingSummary]:
+    estimates = estimate_listing_prices(session, listings)
+    return [
+        summarize_listing(listing).model_copy(update={"market_estimate": estimate})
+        for listing, estimate in zip(listings, estimates, strict=True)
+    ]
+
+
 def get_aircraft_id(listing: Listing, check: RegistryCheck | None) -> str | None:
     """A tail number that is registered as another model would lead to the wrong directives."""
     if check and check.registration and "model" not in check.mismatched_fields:
@@ -43,7 +53,7 @@ def describe_listing(
     registry_check = check_registry(session, listing, now=now)
     is_moderated = listing.state in MODERATED_STATES
     return ListingDetail(
-        **summarize_listing(listing).model_dump(),
+        **summarize_with_estimates(session, [listing])[0].model_dump(),
         photos=[build_photo_links(listing, photo.id) for photo in listing.photos],
         seller=Seller.model_validate(listing.seller),
         created_at=listing.created_at,

@@ -15,7 +15,11 @@ from tailscope.images import MAX_IMAGE_BODY_BYTES
 from tailscope.listings import browsing, facets, moderation, service
 from tailscope.listings.models import Listing
 from tailscope.listings.photo_files import PhotoSize, get_photo_path
-from tailscope.listings.responses import build_photo_links, describe_listing, summarize_listing
+from tailscope.listings.responses import (
+    build_photo_links,
+    describe_listing,
+    summarize_with_estimates,
+)
 from tailscope.listings.schemas import (
     MAX_PAGE_SIZE,
     ListingAbuseReportCreate,
@@ -95,12 +99,12 @@ def list_listing_summaries(
 ) -> list[ListingSummary]:
     """List those of the given listings that are active or sold."""
     listings = browsing.list_public_listings(session, map(str, ids))
-    return [summarize_listing(listing) for listing in listings]
+    return summarize_with_estimates(session, listings)
 
 
 @router.get("/me/listings")
 def list_own_listings(user: CurrentUser, session: DatabaseSession) -> list[ListingSummary]:
-    return [summarize_listing(listing) for listing in browsing.list_seller_listings(session, user)]
+    return summarize_with_estimates(session, browsing.list_seller_listings(session, user))
 
 
 @router.post("/listings", status_code=HTTPStatus.CREATED)

@@ -8,6 +8,7 @@ from tailscope.aircraft.schemas import RegistrationSummary
 from tailscope.datasets.schemas import DatasetStatus
 from tailscope.listings import fields
 from tailscope.listings.models import EngineTimeBasis, ListingAbuseReason, ListingState
+from tailscope.market.schemas import PriceEstimate
 from tailscope.schemas import ApiModel
 
 DEFAULT_PAGE_SIZE = 20
@@ -96,6 +97,8 @@ class ListingSummary(ApiModel):
     thumbnail_url: str | None = None
     """The first photo, relative to the server's address."""
     photo_count: int = 0
+    market_estimate: PriceEstimate | None = None
+    """From other aircraft of this model. Null with too few, or if priceUsd is not comparable."""
 
 
 class ListingPage(ApiModel):

@@ -49,8 +49,18 @@ def upgrade() -> None:
         sa.Index(
             "ix_listings_make", "state", *KEY_COLUMNS, "year", "price_usd", "published_at", "id"
         ),
-        sa.Index("ix_listings_model_comparables", "model_id", "year"),
-        sa.Index("ix_listings_family_comparables", "family", "year"),
+        sa.Index(
+            "ix_listings_comparables",
+            "make_key",
+            "model_key",
+            "published_at",
+            "id",
+            "state",
+            "price_usd",
+            "year",
+            "tail_number",
+            "is_sample",
+        ),
     )
     op.create_table(
         "listing_photos",
