@@ -18,6 +18,8 @@ def encode_image(size=(40, 20), image_format="JPEG", mode="RGB", **options):
 def build_rotated_exif():
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
+    exif[ExifTags.Base.Make] = "Camera"
+    exif.get_ifd(ExifTags.IFD.GPSInfo)[ExifTags.GPS.GPSLatitude] = (47.0, 27.0, 0.0)
     return exif
 
 
@@ -37,6 +39,17 @@ def test_large_image_is_reduced_with_its_aspect_ratio():
 
 def test_exif_orientation_is_applied():
     assert decode_image(encode_image(exif=build_rotated_exif()), max_side_px=100).size == (20, 40)
+
+
+@pytest.mark.filterwarnings("ignore")
+@pytest.mark.parametrize("field_type", range(1, 13))
+def test_exif_tag_of_the_wrong_type_is_ignored(field_type):
+    make_tag = ExifTags.Base.Make.to_bytes(2)
+    exif = build_rotated_exif().tobytes()
+    type_offset = exif.index(make_tag) + len(make_tag)
+    exif = exif[:type_offset] + field_type.to_bytes(2) + exif[type_offset + 2 :]
+
+    assert decode_image(encode_image(exif=exif), max_side_px=100).size == (20, 40)
 
 
 def test_byte_limit_is_inclusive():

@@ -2,7 +2,7 @@
 
 from io import BytesIO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from tailscope.errors import InvalidInputError
 
@@ -34,13 +34,16 @@ def decode_image(data: bytes, *, max_side_px: int) -> Image.Image:
         with Image.open(BytesIO(data), formats=IMAGE_FORMATS) as source:
             # Only the header has been read at this point.
             if source.width * source.height > MAX_IMAGE_MEGAPIXELS * 1_000_000:
-                raise InvalidImageError(TOO_MANY_PIXELS_MESSAGE)
+                raise Image.DecompressionBombError(f"size {source.size} exceeds the pixel limit")
             source.thumbnail((max_side_px, max_side_px))
-            image = ImageOps.exif_transpose(source).convert("RGB")
+            image = source.convert("RGB")
+            orientation = source.getexif().get(ExifTags.Base.Orientation)
     except Image.DecompressionBombError as error:
         raise InvalidImageError(TOO_MANY_PIXELS_MESSAGE) from error
-    # Pillow reports a malformed PNG chunk or EXIF header as SyntaxError.
-    except (OSError, SyntaxError, ValueError) as error:
+    # For malformed data Pillow raises many types, among them OSError, SyntaxError and IndexError.
+    except Exception as error:
         raise InvalidImageError(UNREADABLE_MESSAGE) from error
+    # Cleared first: exif_transpose rewrites any other EXIF tags, and fails on a malformed one.
     image.info.clear()
-    return image
+    image.getexif()[ExifTags.Base.Orientation] = orientation
+    return ImageOps.exif_transpose(image)

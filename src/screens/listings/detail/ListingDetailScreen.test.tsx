@@ -16,7 +16,7 @@ function renderListing(overrides = {}) {
 
 async function sendReport(user) {
   await user.press(await screen.findByRole('button', { name: /Report this listing/ }));
-  await user.press(screen.getByRole('radio', { name: 'Scam or fraud' }));
+  await user.press(screen.getByRole('radio', { name: /Scam or fraud/ }));
   await user.paste(screen.getByLabelText('Details (optional)'), 'Wants a wire');
   await user.press(screen.getByRole('button', { name: 'Send report' }));
 }
