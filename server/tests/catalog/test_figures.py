@@ -20,6 +20,21 @@ from tests.catalog.factories import get_entry, get_figures
         ("piper-pa28140", "28-7125001", 2150),
         ("piper-pa28161", "28-7716001", 2325),
         ("piper-pa28161", "2842001", 2440),
+        ("mooney-m20j", "24-1686-14", 2740),
+        ("mooney-m20j", "243220", 2900),
+        ("piper-j3c65", "2357A", 1220),
+        ("piper-j3c65", "2357", 1100),
+        ("piper-j3c65", "8277-22", 1170),
+        ("piper-j3c65", "43-1232", 1100),
+        ("aeronca-7gcbc", "1210-80", 1650),
+        ("aeronca-7gcbc", "1200-94", 1800),
+        ("aeronca-7gcbc", "13502003", 1800),
+        ("aeronca-7gcaa", "460-74", 1650),
+        ("aeronca-7ec", "7EC-704", 1450),
+        ("aeronca-7ec", "705", 1500),
+        ("aeronca-7ec", "1010-2007", 1320),
+        ("aeronca-7ec", "7AC-4291", 1450),
+        ("aeronca-7fc", "428", 1500),
     ],
 )
 def test_gross_weight_follows_the_serial(model_id, serial, expected_lb):
@@ -84,6 +99,32 @@ def test_empty_weight_of_another_version_is_withheld():
     figures = get_figures(get_entry("cirrus-sr22"), serial="4000")
 
     assert (figures.empty_weight_lb, figures.typical_condition) == (None, "3,400 lb version")
+
+
+@pytest.mark.parametrize(
+    ("model_id", "serial", "year", "expected_lb"),
+    [
+        ("piper-pa28181", "28-7690001", 1975, 1416),
+        ("piper-pa28181", "2881100", None, None),
+        ("piper-pa32260", "32-100", 1965, None),
+    ],
+)
+def test_empty_weight_is_limited_to_its_serials_and_years(model_id, serial, year, expected_lb):
+    assert get_figures(get_entry(model_id), serial=serial, year=year).empty_weight_lb == expected_lb
+
+
+@pytest.mark.parametrize(
+    ("model_id", "serial", "expected"),
+    [
+        ("cessna-182p", "18262251", (56, None)),
+        ("cessna-r182", "R18200583", (56, None)),
+        ("cessna-r182", "R18200584", (88, 845)),
+    ],
+)
+def test_range_published_for_larger_tanks_is_absent(model_id, serial, expected):
+    figures = get_figures(get_entry(model_id), serial=serial)
+
+    assert (figures.fuel_gal, figures.range_nm) == expected
 
 
 def test_figure_that_the_sheet_lacks_is_credited_to_its_secondary_source():

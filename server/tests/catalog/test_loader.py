@@ -71,6 +71,7 @@ def test_table_expands_to_ascending_axes_with_null_for_blank_cells_and_missing_r
         ("[[models]]", "[[models]", r"T1\.toml"),
         ("1 through 99", "1 to 99", r"(?s)T1\.toml.*serials"),
         ("weight_lb = 1500", 'kind = "ramp", weight_lb = 1500', "takeoff_weights is required"),
+        ("aliases =", 'serial_format = "[0-9]+"\naliases =', "no group named number"),
         ("sheet = {", "# {", r"sections is not allowed without a \[sheet\]"),
         ('"brochure"', '"magazine"', "sources.toml has no key 'magazine'"),
         ("'X-1'", "'X-2'", "T1 has no model X-2"),

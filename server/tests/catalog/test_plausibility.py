@@ -16,17 +16,18 @@ FUEL_LB_PER_GAL = {"avgas": 6.0, "jet": 6.7}
 PILOT_WEIGHT_LB = 170
 
 
+def list_serials(model):
+    values = (*model.engine_limits, *model.weight_limits, *model.fuel_capacities, *model.typical)
+    return {serial for item in values for serial in re.findall(SERIAL_PATTERN, item.serials or "")}
+
+
 def list_variants(entry):
     """Return the figures for every serial and model year that the entry names."""
     model = entry.model
-    values = (*model.engine_limits, *model.weight_limits, *model.fuel_capacities, *model.typical)
-    serials = {
-        serial for item in values for serial in re.findall(SERIAL_PATTERN, item.serials or "")
-    }
     years = {item.model_years[0] for item in model.typical if item.model_years}
     return [
         get_figures(entry, serial=serial, year=year)
-        for serial in (None, *sorted(serials))
+        for serial in (None, *sorted(list_serials(model)))
         for year in (None, *sorted(years))
     ]
 
@@ -92,6 +93,17 @@ def test_unlisted_serial_does_not_select_a_secondary_configuration():
 
     pattern = re.compile("utility|seaplane|floatplane|amphibian", re.IGNORECASE)
     assert [name for name, text in conditions.items() if pattern.match(text)] == []
+
+
+def test_listed_serials_match_the_serial_format():
+    unmatched = [
+        (model.model, serial)
+        for model in MODELS
+        for serial in list_serials(model)
+        if model.serial_format and not model.serial_format.fullmatch(serial)
+    ]
+
+    assert unmatched == []
 
 
 def test_usable_fuel_is_most_of_the_total():

@@ -3,7 +3,7 @@
 from datetime import date
 from typing import Annotated, Self
 
-from pydantic import Field, PositiveFloat, PositiveInt, model_validator
+from pydantic import Field, PositiveFloat, PositiveInt, field_validator, model_validator
 
 from tailscope.catalog.schemas import (
     CatalogRecord,
@@ -15,6 +15,7 @@ from tailscope.catalog.schemas import (
     LaterRevision,
     WeightLimit,
 )
+from tailscope.catalog.serials import SerialFormat
 
 Year = Annotated[int, Field(ge=1903, le=2100)]
 
@@ -67,6 +68,8 @@ class CatalogModel(CatalogRecord):
     sections: tuple[str, ...] = ()
     """The parts of the sheet that state the certified values, such as "VIII" or "Note 4"."""
     eligible_serials: str | None = None
+    serial_format: SerialFormat = None
+    """Has a group `number` and optionally `series`. For serials that their digits do not order."""
     certification_basis: str | None = None
     engine_limits: tuple[EngineLimit, ...] = ()
     weight_limits: tuple[WeightLimit, ...] = ()
@@ -78,6 +81,13 @@ class CatalogModel(CatalogRecord):
     production: ProductionYears | None = None
     dimensions: Dimensions | None = None
     typical: tuple[TypicalFigures, ...] = ()
+
+    @field_validator("serial_format")
+    @classmethod
+    def validate_serial_format(cls, serial_format: SerialFormat) -> SerialFormat:
+        if serial_format and "number" not in serial_format.groupindex:
+            raise ValueError(f"serial_format {serial_format.pattern!r} has no group named number")
+        return serial_format
 
     @property
     def takeoff_weights(self) -> list[WeightLimit]:

@@ -19,19 +19,22 @@ from tailscope.catalog.tables import HandbookTable
 
 TABLE_KIND_ORDER = ("takeoff", "climb", "cruise", "landing")
 TYPICAL_FIGURE_NAMES = {"cruise_kt", "stall_kt", "range_nm", "ceiling_ft", "empty_weight_lb"}
+# The registry gives the year of manufacture, which can differ from the model year by one.
+MODEL_YEAR_TOLERANCE = 1
 
 Value = TypeVar("Value", bound=ConditionalValue)
 # Values by field name of AircraftFigures.
 Fields = dict[str, Any]
 
 
-def select_value(values: Sequence[Value], serial: str | None) -> Value:
+def matches_serial(model: CatalogModel, serials: str | None, serial: str | None) -> bool:
+    """Return True if `serials` includes `serial`, or if either is absent."""
+    return not serials or not serial or includes_serial(serials, serial, model.serial_format)
+
+
+def select_value(model: CatalogModel, values: Sequence[Value], serial: str | None) -> Value:
     """Return the first value that holds for `serial`, or else the first of all."""
-    if serial:
-        for value in values:
-            if value.serials is None or includes_serial(value.serials, serial):
-                return value
-    return values[0]
+    return next((item for item in values if matches_serial(model, item.serials, serial)), values[0])
 
 
 def join_conditions(*conditions: str | None) -> str | None:
@@ -44,8 +47,8 @@ def describe_condition(value: ConditionalValue) -> str | None:
 
 
 def select_certified_fields(model: CatalogModel, serial: str | None) -> Fields:
-    engine = select_value(model.engine_limits, serial)
-    weight = select_value(model.takeoff_weights, serial)
+    engine = select_value(model, model.engine_limits, serial)
+    weight = select_value(model, model.takeoff_weights, serial)
     fields: Fields = {
         "engine": engine.engine,
         "horsepower": engine.horsepower,
@@ -55,7 +58,7 @@ def select_certified_fields(model: CatalogModel, serial: str | None) -> Fields:
         "gross_weight_condition": describe_condition(weight),
     }
     if model.fuel_capacities:
-        fuel = select_value(model.fuel_capacities, serial)
+        fuel = select_value(model, model.fuel_capacities, serial)
         fields["fuel_gal"] = fuel.usable_gal or fuel.total_gal or fuel.unspecified_gal
         fields["fuel_basis"] = (
             "usable" if fuel.usable_gal else "total" if fuel.total_gal else "unspecified"
@@ -79,20 +82,31 @@ def select_typical(
         model.typical,
         key=lambda item: (item.gross_weight_lb != gross_weight_lb, count_years_outside(item, year)),
     )
-    return select_value(candidates, serial)
+    return select_value(model, candidates, serial)
 
 
 def describe_model_years(first_year: int, last_year: int) -> str:
     return f"{first_year} model" if first_year == last_year else f"{first_year}–{last_year} models"
 
 
-def build_typical_fields(typical: TypicalFigures, gross_weight_lb: int) -> Fields:
+def build_typical_fields(
+    model: CatalogModel,
+    typical: TypicalFigures,
+    gross_weight_lb: int,
+    *,
+    serial: str | None,
+    year: int | None,
+) -> Fields:
     fields = typical.model_dump(include=TYPICAL_FIGURE_NAMES)
-    version = None
-    if typical.gross_weight_lb != gross_weight_lb:
-        version = f"{typical.gross_weight_lb:,} lb version"
+    has_other_weight = typical.gross_weight_lb != gross_weight_lb
+    if (
+        has_other_weight
+        or count_years_outside(typical, year) > MODEL_YEAR_TOLERANCE
+        or not matches_serial(model, typical.serials, serial)
+    ):
         # Another version's empty weight would give a wrong useful load.
         del fields["empty_weight_lb"]
+    version = f"{typical.gross_weight_lb:,} lb version" if has_other_weight else None
     years = describe_model_years(*typical.model_years) if typical.model_years else None
     return fields | {"typical_condition": join_conditions(typical.condition, years, version)}
 
@@ -131,11 +145,7 @@ def build_summary_fields(model: CatalogModel) -> Fields:
 
 def list_tables(entry: CatalogEntry, serial: str | None) -> list[HandbookTable]:
     """Return the tables for `serial`, or all of the model's if it is None."""
-    tables = [
-        table
-        for table in entry.tables
-        if not (table.serials and serial) or includes_serial(table.serials, serial)
-    ]
+    tables = [item for item in entry.tables if matches_serial(entry.model, item.serials, serial)]
     return sorted(tables, key=lambda table: TABLE_KIND_ORDER.index(table.kind))
 
 
@@ -181,9 +191,10 @@ def build_figures(
         )
     for record in filter(None, (model.published, model.dimensions)):
         add_secondary_fields(record, record.model_dump(exclude={"source"}))
-    if model.typical and figures.gross_weight_lb:
-        typical = select_typical(model, figures.gross_weight_lb, serial=serial, year=year)
-        add_secondary_fields(typical, build_typical_fields(typical, figures.gross_weight_lb))
+    if model.typical and (gross_weight_lb := figures.gross_weight_lb):
+        typical = select_typical(model, gross_weight_lb, serial=serial, year=year)
+        fields = build_typical_fields(model, typical, gross_weight_lb, serial=serial, year=year)
+        add_secondary_fields(typical, fields)
     if model.production:
         add_secondary_fields(model.production, build_production_fields(model))
         # For a model still in production, an explicit null replaces the fleet's last year.
