@@ -8,6 +8,7 @@ import { aircraftScreens } from './aircraftScreens';
 import { directiveScreens } from './directiveScreens';
 import { defaultHeaderOptions } from './headerOptions';
 import { listingScreens } from './listingScreens';
+import { marketScreens } from './marketScreens';
 import { messageScreens } from './messageScreens';
 import { reportScreens } from './reportScreens';
 import { researchScreens } from './researchScreens';
@@ -42,6 +43,7 @@ export const RootStack = createNativeStackNavigator({
         ...reportScreens,
         ...researchScreens,
         ...listingScreens,
+        ...marketScreens,
         ...messageScreens,
       },
     },

@@ -10,6 +10,7 @@ import { Row } from '@/ui/Stack';
 
 import { ActionTile } from './ActionTile';
 import { ForSaleTile } from './ForSaleTile';
+import { MarketValueTile } from './MarketValueTile';
 
 function DirectivesTile({ aircraft }: { aircraft: AircraftDetail }): ReactNode {
   const navigation = useNavigation();
@@ -51,6 +52,7 @@ export function AircraftActions({ aircraft }: { aircraft: AircraftDetail }): Rea
       {aircraft.tcdsId !== null && (
         <TypeDataTile aircraftId={aircraft.id} tcdsId={aircraft.tcdsId} />
       )}
+      <MarketValueTile aircraft={aircraft} />
       <ForSaleTile aircraft={aircraft} />
     </Row>
   );

@@ -1,6 +1,7 @@
-"""The market value rule. Every `prices_usd` parameter is sorted in ascending order."""
+"""The market value rule."""
 
-from collections.abc import Sequence
+import numpy as np
+from numpy.typing import NDArray
 
 from tailscope.market.schemas import PriceEstimate
 
@@ -10,13 +11,15 @@ MAX_YEAR_DIFFERENCE = 5
 MIN_COMPARABLE_COUNT = 3
 OUTLIER_FACTOR = 5
 
+# In ascending order.
+SortedPrices = NDArray[np.int64]
 
-def compute_percentile(prices_usd: Sequence[int], percent: int) -> float:
-    """Interpolate between the two nearest ranks. statistics.quantiles would sort again."""
+
+def compute_percentile(prices_usd: SortedPrices, percent: int) -> float:
+    """Interpolate between the two nearest ranks. np.percentile would scan every price."""
     index, remainder = divmod((len(prices_usd) - 1) * percent, 100)
-    if remainder == 0:
-        return prices_usd[index]
-    return prices_usd[index] + (prices_usd[index + 1] - prices_usd[index]) * remainder / 100
+    neighbors_usd = prices_usd[index : index + 2]
+    return float(neighbors_usd[0] + (neighbors_usd[-1] - neighbors_usd[0]) * remainder / 100)
 
 
 def compute_deviation_factor(price_usd: int, median_usd: float) -> float:
@@ -24,7 +27,7 @@ def compute_deviation_factor(price_usd: int, median_usd: float) -> float:
     return max(price_usd / median_usd, median_usd / price_usd)
 
 
-def find_inlier_slice(prices_usd: Sequence[int]) -> slice:
+def find_inlier_slice(prices_usd: SortedPrices) -> slice:
     """Exclude outliers, the most extreme first, while MIN_COMPARABLE_COUNT prices remain."""
     start, stop = 0, len(prices_usd)
     while stop - start > MIN_COMPARABLE_COUNT:
@@ -40,7 +43,7 @@ def find_inlier_slice(prices_usd: Sequence[int]) -> slice:
     return slice(start, stop)
 
 
-def estimate_price(prices_usd: Sequence[int]) -> PriceEstimate | None:
+def estimate_price(prices_usd: SortedPrices) -> PriceEstimate | None:
     """Return None for fewer than MIN_COMPARABLE_COUNT prices."""
     if len(prices_usd) < MIN_COMPARABLE_COUNT:
         return None

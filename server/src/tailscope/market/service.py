@@ -1,8 +1,8 @@
 """Values a model or a listing from its comparables."""
 
-import heapq
 from collections.abc import Sequence
 
+import numpy as np
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
@@ -12,10 +12,11 @@ from tailscope.listings.identity import ModelIdentity
 from tailscope.listings.models import Listing
 from tailscope.market import prices
 from tailscope.market.comparables import (
-    Comparable,
-    get_family_index,
-    get_model_indexes,
+    ComparableTable,
+    RowIndexes,
+    get_family_table,
     get_model_key,
+    get_model_tables,
 )
 from tailscope.market.schemas import (
     ComparableListing,
@@ -30,31 +31,27 @@ MAX_LISTED_COUNT = 50
 MAX_POINT_COUNT = 60
 
 
+def estimate_listing_price(table: ComparableTable, listing: Listing) -> PriceEstimate | None:
+    """A price outside the comparable range, such as $1 for "make an offer", is not compared."""
+    if not prices.MIN_PRICE_USD <= listing.price_usd <= prices.MAX_PRICE_USD:
+        return None
+    return prices.estimate_price(table.rows["price_usd"][table.select_rows(listing.year, listing)])
+
+
 def estimate_listing_prices(
     session: Session, listings: Sequence[Listing]
 ) -> list[PriceEstimate | None]:
-    """Return each listing's estimate from the other aircraft of its model.
-
-    A price outside the comparable range, such as $1 for "make an offer", is not compared.
-    """
-    indexes = get_model_indexes(session, [get_model_key(listing) for listing in listings])
-    return [
-        prices.estimate_price(indexes[get_model_key(listing)].list_other_prices(listing))
-        if prices.MIN_PRICE_USD <= listing.price_usd <= prices.MAX_PRICE_USD
-        else None
-        for listing in listings
-    ]
+    tables = get_model_tables(session, [get_model_key(listing) for listing in listings])
+    return [estimate_listing_price(tables[get_model_key(listing)], listing) for listing in listings]
 
 
 def list_nearest_listings(
-    session: Session, comparables: Sequence[Comparable], year: int | None
+    session: Session, table: ComparableTable, indexes: RowIndexes, year: int | None
 ) -> list[ComparableListing]:
-    nearest = heapq.nsmallest(
-        MAX_LISTED_COUNT,
-        comparables,
-        key=lambda item: (abs(item.year - year) if year else 0, -item.publication_index),
-    )
-    listing_ids = [item.listing_id for item in nearest]
+    indexes = np.sort(indexes)[::-1]
+    if year is not None:
+        indexes = indexes[abs(table.rows["year"][indexes] - year).argsort(stable=True)]
+    listing_ids = table.rows["listing_id"][indexes[:MAX_LISTED_COUNT]].tolist()
     listings = session.scalars(select(Listing).where(Listing.id.in_(listing_ids)))
     return [
         ComparableListing.model_validate(listing)
@@ -62,27 +59,29 @@ def list_nearest_listings(
     ]
 
 
-def sample_distribution(comparables: Sequence[Comparable]) -> list[PricePoint]:
-    if len(comparables) > MAX_POINT_COUNT:
-        step = (len(comparables) - 1) / (MAX_POINT_COUNT - 1)
-        comparables = [comparables[round(index * step)] for index in range(MAX_POINT_COUNT)]
-    return [PricePoint(price_usd=item.price_usd, is_sold=item.is_sold) for item in comparables]
+def sample_distribution(table: ComparableTable, indexes: RowIndexes) -> list[PricePoint]:
+    ranks = np.linspace(0, len(indexes) - 1, min(len(indexes), MAX_POINT_COUNT), dtype=np.intp)
+    return [
+        PricePoint(price_usd=int(row["price_usd"]), is_sold=bool(row["is_sold"]))
+        for row in table.rows[indexes[ranks]]
+    ]
 
 
-def build_valuation(session: Session, candidates: list[Comparable], year: int | None) -> Valuation:
-    """`candidates` are sorted by price, and include the outliers."""
-    prices_usd = [item.price_usd for item in candidates]
+def build_valuation(
+    session: Session, table: ComparableTable, year: int | None, subject: Listing | None
+) -> Valuation:
+    indexes = table.select_rows(year, subject)
+    prices_usd = table.rows["price_usd"][indexes]
     inlier_slice = prices.find_inlier_slice(prices_usd)
-    comparables = candidates[inlier_slice]
-    outliers = candidates[: inlier_slice.start] + candidates[inlier_slice.stop :]
+    inliers, outliers = indexes[inlier_slice], np.delete(indexes, inlier_slice)
     return Valuation(
         estimate=prices.estimate_price(prices_usd),
-        comparable_count=len(comparables),
-        comparables=list_nearest_listings(session, comparables, year),
+        comparable_count=len(inliers),
+        comparables=list_nearest_listings(session, table, inliers, year),
         outlier_count=len(outliers),
-        outliers=list_nearest_listings(session, outliers, year),
-        distribution=sample_distribution(comparables),
-        includes_samples=any(item.is_sample for item in comparables),
+        outliers=list_nearest_listings(session, table, outliers, year),
+        distribution=sample_distribution(table, inliers),
+        includes_samples=bool(table.rows["is_sample"][inliers].any()),
     )
 
 
@@ -98,8 +97,7 @@ def find_family(session: Session, identity: ModelIdentity | Listing) -> str | No
 def build_family_valuation(
     session: Session, family: str, year: int | None, subject: Listing | None
 ) -> FamilyValuation | None:
-    candidates = get_family_index(session, family).list_comparables(year, subject)
-    valuation = build_valuation(session, candidates, year)
+    valuation = build_valuation(session, get_family_table(session, family), year, subject)
     return FamilyValuation(**dict(valuation), name=family) if valuation.estimate else None
 
 
@@ -109,8 +107,8 @@ def get_market_value(
     """If `identity` is a listing, its own aircraft is not a comparable."""
     subject = identity if isinstance(identity, Listing) else None
     model_key = get_model_key(identity)
-    index = get_model_indexes(session, [model_key])[model_key]
-    valuation = build_valuation(session, index.list_comparables(year, subject), year)
+    table = get_model_tables(session, [model_key])[model_key]
+    valuation = build_valuation(session, table, year, subject)
     family = None if valuation.estimate else find_family(session, identity)
     model = session.get(AircraftModel, identity.model_id) if identity.model_id else None
     return MarketValue(

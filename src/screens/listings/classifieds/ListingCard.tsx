@@ -14,6 +14,7 @@ import { Text } from '@/ui/Text';
 import { createStyles, spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
+import { MedianBadge } from '../../market/MedianBadge';
 import { PhotoLabel } from '../PhotoLabel';
 import { useSaveToggle } from '../useSaveToggle';
 
@@ -32,6 +33,7 @@ export function ListingCard({ listing }: { listing: ListingSummary }): ReactNode
         <View style={styles.text}>
           <Row wrap gap="sm" justify="space-between">
             <Text variant="heading">{formatPrice(listing.priceUsd)}</Text>
+            <MedianBadge listing={listing} />
           </Row>
           <Text variant="bodyStrong">{listing.title}</Text>
           <Text variant="caption" color="textSecondary">

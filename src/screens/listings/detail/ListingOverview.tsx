@@ -11,6 +11,8 @@ import { Column, Row } from '@/ui/Stack';
 import { Stat, StatRow } from '@/ui/Stat';
 import { Text } from '@/ui/Text';
 
+import { ListingMarketValueRow } from '../../market/ListingMarketValueRow';
+import { MedianBadge } from '../../market/MedianBadge';
 import { ModerationNotice } from '../ModerationNotice';
 
 export function ListingOverview({ listing }: { listing: ListingSummary }): ReactNode {
@@ -21,6 +23,7 @@ export function ListingOverview({ listing }: { listing: ListingSummary }): React
       <Column gap="xs">
         <Row wrap gap="sm">
           <Text variant="title">{formatPrice(listing.priceUsd)}</Text>
+          <MedianBadge listing={listing} />
           {listing.state !== 'active' && <ListingStateBadge state={listing.state} />}
           {listing.isSample && <Badge tone="warning" label="Sample, not for sale" />}
         </Row>
@@ -49,6 +52,7 @@ export function ListingOverview({ listing }: { listing: ListingSummary }): React
           )}
         </StatRow>
       </Card>
+      <ListingMarketValueRow listing={listing} />
     </>
   );
 }
