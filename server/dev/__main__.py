@@ -4,10 +4,10 @@ import logging
 
 import typer
 
-from tailscope.app import serve_app
 from tailscope.console import load_settings
 from tailscope.logs import configure_logging
 from tailscope.migrations import upgrade_database
+from tailscope.serving import serve_app
 
 from .app import DevelopmentSettings, create_development_app
 from .samples import load_sample_data

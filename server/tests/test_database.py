@@ -62,3 +62,13 @@ def test_database_error_omits_parameters(session):
         session.execute(text("SELECT :token FROM missing_table"), {"token": "secret-value"})
 
     assert "secret-value" not in str(error.value)
+
+
+def test_write_succeeds_after_another_commit_since_the_read(engine, session):
+    session.execute(text("SELECT * FROM alembic_version")).all()
+    with engine.begin() as connection:
+        connection.execute(text("UPDATE alembic_version SET version_num = 'first'"))
+
+    result = session.execute(text("UPDATE alembic_version SET version_num = 'second'"))
+
+    assert result.rowcount == 1

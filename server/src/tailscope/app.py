@@ -1,10 +1,9 @@
-"""Assembles the FastAPI application and runs it."""
+"""Assembles the FastAPI application."""
 
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
-import uvicorn
 from fastapi import FastAPI
 from fastapi.exceptions import RequestValidationError
 from fastapi.middleware.gzip import GZipMiddleware
@@ -27,11 +26,11 @@ from tailscope.logs import RequestLogMiddleware
 from tailscope.market.routes import router as market_router
 from tailscope.messages.events import EventBroker
 from tailscope.messages.routes import router as messages_router
-from tailscope.messages.websocket import MAX_FRAME_BYTES
 from tailscope.rate_limits import RateLimiter
 from tailscope.scan.queue import ScanQueue
 from tailscope.scan.routes import router as scan_router
 from tailscope.services import Services
+from tailscope.session_limits import SessionLimiter
 from tailscope.settings import ServerSettings
 from tailscope.traffic.cache import TrafficCache
 from tailscope.traffic.routes import router as traffic_router
@@ -79,6 +78,7 @@ def create_app(settings: ServerSettings, services: Services) -> FastAPI:
     app.state.settings = settings
     app.state.services = services
     app.state.session_factory = sessionmaker(engine, expire_on_commit=False)
+    app.state.session_limiter = SessionLimiter()
     app.state.rate_limiter = RateLimiter()
     app.state.event_broker = EventBroker()
     app.state.traffic_cache = TrafficCache(
@@ -93,8 +93,3 @@ def create_app(settings: ServerSettings, services: Services) -> FastAPI:
     for router in ROUTERS:
         app.include_router(router)
     return app
-
-
-def serve_app(app: FastAPI, *, host: str, port: int) -> None:
-    # At the info level uvicorn logs query strings.
-    uvicorn.run(app, host=host, port=port, log_level="warning", ws_max_size=MAX_FRAME_BYTES)

@@ -19,6 +19,8 @@ REFERENCE_SCHEMA = "reference"
 USER_DATABASE_NAME = "tailscope.sqlite3"
 REFERENCE_DATABASE_NAME = "reference.sqlite3"
 DEFAULT_BUSY_TIMEOUT_SECONDS = 30
+# By default a WAL file keeps its largest size for as long as any connection is open.
+MAX_RETAINED_WAL_BYTES = 16 * 1024 * 1024
 
 
 class UtcDateTime(TypeDecorator[datetime]):
@@ -73,5 +75,14 @@ def create_database_engine(
         connection.execute(f"ATTACH DATABASE ? AS {REFERENCE_SCHEMA}", [reference_path])
         connection.execute("PRAGMA journal_mode=WAL")
         connection.execute("PRAGMA foreign_keys=ON")
+        connection.execute(f"PRAGMA main.journal_size_limit={MAX_RETAINED_WAL_BYTES}")
+        # Some SQLite builds default to NORMAL, which can lose a commit in a power failure.
+        connection.execute("PRAGMA main.synchronous=FULL")
 
     return engine
+
+
+def truncate_reference_wal(engine: Engine) -> None:
+    """Free the WAL file of an import, which is about as large as the imported data."""
+    with engine.connect() as connection:
+        connection.exec_driver_sql(f"PRAGMA {REFERENCE_SCHEMA}.wal_checkpoint(TRUNCATE)")

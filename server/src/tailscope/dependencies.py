@@ -13,6 +13,7 @@ from sqlalchemy.orm import Session, sessionmaker
 
 from tailscope.rate_limits import RateLimiter
 from tailscope.services import Services
+from tailscope.session_limits import acquire_session_slot
 from tailscope.settings import ServerSettings
 
 
@@ -47,7 +48,10 @@ async def get_current_time(services: AppServices) -> datetime:
     return services.clock()
 
 
-def get_session(session_factory: SessionFactory) -> Iterator[Session]:
+def get_session(
+    session_factory: SessionFactory,
+    _slot: Annotated[None, Depends(acquire_session_slot, scope="function")],
+) -> Iterator[Session]:
     """Commit once when the route returns, and roll back if it raises."""
     with session_factory() as session:
         yield session

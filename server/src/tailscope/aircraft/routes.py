@@ -1,6 +1,7 @@
 from typing import Annotated
 
 from fastapi import APIRouter, Path, Query
+from fastapi.concurrency import run_in_threadpool
 
 from tailscope.aircraft import service
 from tailscope.aircraft.responses import describe_aircraft, summarize_registration
@@ -47,7 +48,12 @@ async def search_aircraft(
     # These short, indexed reads run on the event loop: in the thread pool, contention for the GIL
     # halves the request rate.
     with session_factory() as session:
-        models = search.search_models(session, query)
+        cache = search.model_index_cache
+        # Rebuilding the index after an import takes a second, which is too long for the event loop.
+        index = cache.find_current_value(session) or await run_in_threadpool(
+            cache.get_value, session
+        )
+        models = index.search_models(query)
         registrations, registration_count = search.search_registrations(session, query, limit=limit)
         return SearchResults(
             models=models[:limit],

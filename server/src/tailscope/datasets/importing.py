@@ -7,9 +7,8 @@ from rich.progress import Progress
 from sqlalchemy.orm import Session
 from tenacity import retry, retry_if_exception_type, stop_after_attempt, wait_exponential
 
-from tailscope.console import exit_with_error
-from tailscope.database import create_database_engine
-from tailscope.migrations import upgrade_database
+from tailscope.console import exit_with_error, prepare_database, report_storage_errors
+from tailscope.database import create_database_engine, truncate_reference_wal
 from tailscope.settings import Settings
 
 # The importers write to the same file, so one can wait for the other's whole transaction.
@@ -39,14 +38,20 @@ def open_import(settings: Settings) -> Iterator[tuple[Session, Progress]]:
 
     The transaction starts at the first write, so download before writing.
     """
-    upgrade_database(settings.data_directory)
+    prepare_database(settings)
     engine = create_database_engine(
         settings.data_directory, busy_timeout_seconds=IMPORT_BUSY_TIMEOUT_SECONDS
     )
     try:
-        with Progress() as progress, Session(engine) as session, session.begin():
+        with (
+            report_storage_errors("Import failed"),
+            Progress() as progress,
+            Session(engine) as session,
+            session.begin(),
+        ):
             yield session, progress
     except DataImportError as error:
         exit_with_error(f"Import failed: {error}\nThe previous data remains in service.")
     finally:
+        truncate_reference_wal(engine)
         engine.dispose()

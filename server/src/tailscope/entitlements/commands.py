@@ -8,10 +8,9 @@ from sqlalchemy.orm import Session
 from tailscope.accounts.schemas import normalize_email
 from tailscope.accounts.service import find_user_by_email
 from tailscope.clock import get_system_time
-from tailscope.console import exit_with_error
+from tailscope.console import exit_with_error, prepare_database
 from tailscope.database import create_database_engine
 from tailscope.entitlements.service import grant_entitlement
-from tailscope.migrations import upgrade_database
 from tailscope.settings import Settings
 
 
@@ -21,7 +20,7 @@ def run_grant_command(settings: Settings, email: str, *, day_count: int) -> None
     except ValueError:
         exit_with_error(f"EMAIL must be an email address, got {email!r}")
     expires_at = get_system_time() + timedelta(days=day_count)
-    upgrade_database(settings.data_directory)
+    prepare_database(settings)
     engine = create_database_engine(settings.data_directory)
     try:
         with Session(engine) as session, session.begin():

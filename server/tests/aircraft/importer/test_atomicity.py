@@ -7,6 +7,7 @@ import pytest
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
 from rich.progress import Progress
+from sqlalchemy import text
 
 from tailscope.aircraft.importer.archive import get_release_date, open_archive, read_records
 from tailscope.datasets.importing import DataImportError
@@ -130,3 +131,13 @@ def test_killed_import_keeps_the_previous_data_and_can_be_repeated(
 
     assert list_tail_numbers() == ["N12345"]
     assert import_files(build_files()).exit_code == 0
+
+
+def test_failed_import_keeps_the_indexes(import_files, session):
+    index_query = text("SELECT name FROM reference.sqlite_master WHERE type = 'index'")
+    expected = session.scalars(index_query).all()
+    files = build_files()
+
+    import_files(files | {"MASTER.txt": files["MASTER.txt"][:-100]})
+
+    assert session.scalars(index_query).all() == expected

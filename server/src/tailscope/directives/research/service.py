@@ -127,8 +127,9 @@ def describe_aircraft(aircraft: Aircraft) -> ResearchedAircraft:
 def research_aircraft(
     session: Session, aircraft: Aircraft, equipment: EquipmentQuery, *, is_paid: bool, now: datetime
 ) -> AircraftDirectives:
-    index = get_index(session)
+    # In this order, an import between the two reads cannot give an older list a newer date.
     dataset = get_dataset_status(session, "directives", now=now)
+    index = get_index(session)
     airframe = identify_airframe(index, aircraft)
     products: dict[Product, IdentifiedProduct] = {
         "airframe": airframe,
