@@ -41,6 +41,12 @@ test('the registry engine’s power is not shown under the certified engine', ()
   expect(facts.map(({ label }) => label)).not.toContain('Power');
 });
 
+test('an engine without a data sheet is not labeled as certified', () => {
+  const [fact] = listEngineFacts(buildAircraftDetail({ tcdsId: null }));
+
+  expect(fact.label).toBe('Typical engine');
+});
+
 test('payload is the maximum weight less empty weight and full fuel', () => {
   expect(calculatePayload(buildAircraftDetail())).toMatchObject({ fuelLb: 240, payloadLb: 630 });
 });

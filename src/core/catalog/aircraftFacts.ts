@@ -40,18 +40,17 @@ export function listEngineFacts(aircraft: AircraftDetail): Fact[] {
     { label: 'Power', value: formatQuantity(rating?.horsepower, `hp${unitSuffix}`) },
     { label: 'Thrust', value: formatQuantity(rating?.thrustLb, `lb${unitSuffix}`) },
   ];
+  const catalogFact = {
+    label: aircraft.tcdsId ? 'Certified with' : 'Typical engine',
+    value: engine,
+    note: aircraft.engineCondition,
+  };
   const registryFact = {
     label: registration ? 'On the registry' : 'Most registered',
     value: registryEngine?.name === engine ? null : registryEngine?.name,
   };
   return omitAbsentFacts([
-    ...(engine
-      ? [
-          { label: 'Certified with', value: engine, note: aircraft.engineCondition },
-          ...ratingFacts,
-          registryFact,
-        ]
-      : [registryFact, ...ratingFacts]),
+    ...(engine ? [catalogFact, ...ratingFacts, registryFact] : [registryFact, ...ratingFacts]),
     {
       label: 'Type',
       value: joinFacts(

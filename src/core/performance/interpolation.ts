@@ -1,5 +1,5 @@
-import type { TableAxis, TableOutput } from '../api/generated';
 import { getCell, listCombinations } from './table';
+import type { TableAxis, TableOutput } from '../api/generated';
 
 type Neighbor = { value: number; weight: number };
 

@@ -1,4 +1,3 @@
-import { Chip } from '@/ui/Chip';
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 
@@ -9,6 +8,7 @@ import { usePerformanceQuery } from '@/core/catalog/queries';
 import { getInitialFields, type CalculatorFields } from '@/core/performance/calculator';
 import { listTableKinds, tableKindLabels } from '@/core/performance/table';
 import { Card } from '@/ui/Card';
+import { Chip } from '@/ui/Chip';
 import { EmptyState } from '@/ui/EmptyState';
 import { ScrollScreen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
