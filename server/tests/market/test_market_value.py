@@ -114,6 +114,15 @@ def test_a_name_of_several_models_gives_their_family(client):
     assert get_value(client, model="Skyhawk")["family"]["comparableCount"] == 3
 
 
+@pytest.mark.parametrize("model", ["Skyhawk", "172M Penn Yan conversion"])
+def test_an_unresolved_listing_counts_toward_its_family(client, session, model):
+    create_listing(session, model=model)
+
+    value = get_value(client, model="172M")
+
+    assert (value["comparableCount"], value["family"]["comparableCount"]) == (0, 4)
+
+
 @pytest.mark.parametrize("params", [{}, {"year": 2000}, {"model": "Unknown"}], ids=str)
 def test_the_family_is_omitted_unless_it_alone_has_an_estimate(client, params):
     assert get_value(client, **params)["family"] is None

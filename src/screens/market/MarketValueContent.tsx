@@ -65,9 +65,9 @@ function InsufficientDataCard({ value }: { value: MarketValue }): ReactNode {
         </Column>
       </Row>
       <Text color="textSecondary">
-        {`${countText} for ${describeYears(value)}, and a value takes at least 3. `}
+        {`${countText} found (${describeYears(value)}). A value needs at least 3. `}
         {value.isModelResolved
-          ? 'Try another year or a similar model.'
+          ? 'Try a similar model.'
           : 'Check the spelling, or enter the exact model, such as 172N.'}
       </Text>
     </Card>

@@ -9,7 +9,8 @@ from tailscope.aircraft.identifiers import normalize_designator
 from tailscope.aircraft.models import AircraftModel, Registration
 from tailscope.aircraft.naming.makes import find_listed_make
 from tailscope.aircraft.responses import summarize_registration
-from tailscope.aircraft.search.service import resolve_model
+from tailscope.aircraft.schemas import ModelSummary
+from tailscope.aircraft.search.service import resolve_model, search_models
 from tailscope.datasets.service import get_dataset_status
 from tailscope.listings.models import Listing
 from tailscope.listings.schemas import RegistryCheck, RegistryField
@@ -39,7 +40,7 @@ def get_family_name(make: str, family: str) -> str:
     return family.removeprefix(make).strip()
 
 
-def get_family_key(model: AircraftModel) -> str | None:
+def get_family_key(model: AircraftModel | ModelSummary) -> str | None:
     return normalize_designator(get_family_name(model.make, model.family)) if model.family else None
 
 
@@ -59,16 +60,33 @@ def find_model(
     return resolve_model(session, make, model)
 
 
+def find_family_member(session: Session, make: str, model: str) -> ModelSummary | None:
+    """Return a model of the one family that `model` names, as "Skyhawk" names the Cessna 172.
+
+    Trailing words that no model has, such as the conversion in "M20K 252TSE", are ignored.
+    """
+    words = model.split()
+    for word_count in range(len(words), 0, -1):
+        if matches := search_models(session, " ".join([make, *words[:word_count]])):
+            families = {match.family for match in matches}
+            return matches[0] if len(families) == 1 and None not in families else None
+    return None
+
+
 def identify_model(
     session: Session, make: str, model: str, tail_number: str | None
 ) -> ModelIdentity:
     resolved_model = find_model(session, make, model, tail_number)
     if resolved_model is None:
+        member = find_family_member(session, make, model)
+        make = member.make if member else make
         return ModelIdentity(
             make=make,
             model=model,
             make_key=get_make_key(make),
             model_key=normalize_designator(model),
+            family=member.family if member else None,
+            family_key=get_family_key(member) if member else None,
         )
     model_key = normalize_designator(resolved_model.model)
     # Text that says more than the designator, such as "SR22-G3 GTS", is kept as typed.

@@ -7,7 +7,6 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tailscope.aircraft.models import AircraftModel
-from tailscope.aircraft.search.service import search_models
 from tailscope.listings.identity import ModelIdentity
 from tailscope.listings.models import Listing
 from tailscope.market import prices
@@ -85,15 +84,6 @@ def build_valuation(
     )
 
 
-def find_family(session: Session, identity: ModelIdentity | Listing) -> str | None:
-    """A name of several models, such as "Skyhawk", has a family if they all share it."""
-    if identity.model_id:
-        return identity.family
-    models = search_models(session, f"{identity.make} {identity.model}")
-    families = {model.family for model in models}
-    return families.pop() if len(families) == 1 else None
-
-
 def build_family_valuation(
     session: Session, family: str, year: int | None, subject: Listing | None
 ) -> FamilyValuation | None:
@@ -109,7 +99,7 @@ def get_market_value(
     model_key = get_model_key(identity)
     table = get_model_tables(session, [model_key])[model_key]
     valuation = build_valuation(session, table, year, subject)
-    family = None if valuation.estimate else find_family(session, identity)
+    family = None if valuation.estimate else identity.family
     model = session.get(AircraftModel, identity.model_id) if identity.model_id else None
     return MarketValue(
         **dict(valuation),
