@@ -2,7 +2,16 @@ import dayjs from 'dayjs';
 
 import { buildPurchase, buildStoreAccount } from '../../test/fixtures/accounts';
 import { updateCredentials, updateStoreAccount } from '../support/account';
+import { openSearchResult } from '../support/search';
 import { expect, test } from '../support/test';
+
+test('acceptance check 1: N12345 opens with its model, engine and weights', async ({ page }) => {
+  await openSearchResult(page, 'N12345', /N12345/);
+
+  await expect(page.getByText('Lycoming O-320-H2AD')).toBeVisible();
+  await expect(page.getByText('1978 Cessna 172N').filter({ visible: true })).toHaveCount(1);
+  await expect(page.getByText('2,300 lb')).toBeVisible();
+});
 
 test('acceptance check 12: Type Data shows the paywall 8 days after a trial started', async ({
   page,
