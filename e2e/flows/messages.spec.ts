@@ -115,8 +115,29 @@ test('a long thread opens at its end and scrolls to its start', async ({ page, c
     await expect(page.getByText('Is it still available?')).toBeInViewport({ timeout: 500 });
   }).toPass();
 
+  const readResponse = page.waitForResponse('**/read-position');
+  await postMessage(seller, threadId, 'One more item.');
+  await readResponse;
+  await expect(page.getByText('Is it still available?')).toBeInViewport();
+
   await sendText(page, 'Thank you.');
   await expect(page.getByLabel('You: Thank you.')).toBeInViewport();
+});
+
+test('the newest message stays in view when it is tall and when the viewport shrinks', async ({
+  page,
+  createUser,
+}) => {
+  const { seller, threadId } = await setUpThread(page, createUser);
+  await page.goto(`/messages/${threadId}`);
+  await expect(getComposer(page)).toBeVisible();
+
+  await postMessage(seller, threadId, 'Logbook entry\n'.repeat(40));
+  await postMessage(seller, threadId, 'That is all.');
+  await expect(page.getByText('That is all.')).toBeInViewport();
+  await page.setViewportSize({ width: 390, height: 480 });
+
+  await expect(page.getByText('That is all.')).toBeInViewport();
 });
 
 test('a block closes the thread live', async ({ page, createUser }) => {

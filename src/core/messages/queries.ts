@@ -9,6 +9,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { MESSAGES_KEY, refreshQueries, THREADS_KEY } from './cache';
 import { useSession } from '../accounts/hooks';
 import {
   blockOtherUser,
@@ -25,7 +26,6 @@ import {
 } from '../api/generated';
 import { listUniqueItems } from '../api/pages';
 import { getProblem } from '../api/problem';
-import { MESSAGES_KEY, refreshQueries, THREADS_KEY } from './cache';
 
 const failureToastMeta = { failureMessage: (error: Error) => getProblem(error).message };
 

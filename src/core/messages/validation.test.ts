@@ -1,5 +1,5 @@
-import openApi from '../../../server/openapi.json';
 import { getLengthError, MAX_MESSAGE_LENGTH } from './validation';
+import openApi from '../../../server/openapi.json';
 
 test('the length limit equals the server’s', () => {
   const { text } = openApi.components.schemas.MessageCreate.properties;

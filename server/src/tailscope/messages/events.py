@@ -3,7 +3,6 @@
 from asyncio import Queue
 from collections.abc import Callable, Iterable, Iterator
 from contextlib import contextmanager
-from functools import partial
 from typing import Annotated, cast
 
 from fastapi import BackgroundTasks, Depends
@@ -52,7 +51,7 @@ PublishEvent = Callable[[Iterable[int], ThreadEvent], None]
 
 async def get_event_publisher(broker: AppEventBroker, tasks: BackgroundTasks) -> PublishEvent:
     """Background tasks run after the request's commit, and not at all if the request fails."""
-    return partial(tasks.add_task, broker.publish_event)
+    return lambda user_ids, event: tasks.add_task(broker.publish_event, user_ids, event)
 
 
 EventPublisher = Annotated[PublishEvent, Depends(get_event_publisher)]

@@ -6,9 +6,9 @@ import { useRequireSignIn } from '@/core/accounts/hooks';
 import { parseFilters, type ListingFilters, type ListingSort } from '@/core/listings/filters';
 import { IconButton } from '@/ui/IconButton';
 
-import { InboxButton } from '../../messages/InboxButton';
 import { FilterBar } from './FilterBar';
 import { ListingResults } from './ListingResults';
+import { InboxButton } from '../../messages/InboxButton';
 
 export function ClassifiedsScreen({
   route,

@@ -54,6 +54,16 @@ test('neither an empty thread nor another account’s unsent message is listed',
   expect(await screen.findByText('No messages yet')).toBeVisible();
 });
 
+test('a page without a listed thread still leads to the next page', async () => {
+  const lastPage = { items: [buildThread({ id: 'older' })], nextOffset: null };
+  mockServer.onGet('/threads', { params: { offset: 30 } }).reply(200, lastPage);
+  const { user } = await renderInbox([buildThread({ lastMessage: null })], 30);
+
+  await user.press(await screen.findByRole('button', { name: 'Show older conversations' }));
+
+  expect(await screen.findByText('It is still available.')).toBeVisible();
+});
+
 test('a signed-out user gets a prompt and no socket', async () => {
   await renderApp({ path: 'messages' });
 

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, type ReactNode } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,7 @@ import { useIsForeground, useIsOnline } from '@/core/deviceState';
 import { useMarkReadMutation } from '@/core/messages/queries';
 import { buildTranscript, type TranscriptRow } from '@/core/messages/transcript';
 import { TextButton } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
 import { BottomBar } from '@/ui/Screen';
 import { Column } from '@/ui/Stack';
 import { spacing } from '@/ui/theme';
@@ -22,10 +23,16 @@ import { ListingHeader } from './ListingHeader';
 import { SentMessage, UnsentMessage } from './MessageRows';
 import { ScamNotice } from './ScamNotice';
 import { ThreadActions } from './ThreadActions';
+import { useEndAnchor } from './useEndAnchor';
 import { useMessageDelivery } from './useMessageDelivery';
 
-// The list follows new messages unless the user has scrolled up by a fifth of its height.
-const chatPosition = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.2 };
+const firstMessagePrompt = (
+  <EmptyState
+    icon="message-outline"
+    title="Ask about this aircraft"
+    message="The seller sees your name, never your email address."
+  />
+);
 
 /** Marks the loaded messages read while the user can see them. */
 function useReadPosition(thread: ThreadSummary, lastMessageId: number | undefined): void {
@@ -55,7 +62,7 @@ export function Conversation({
   query,
   paging,
 }: ConversationProps): ReactNode {
-  const listRef = useRef<FlashListRef<TranscriptRow>>(null);
+  const { listProps, restoreAnchor } = useEndAnchor<TranscriptRow>();
   const delivery = useMessageDelivery(userId, thread.id, messages);
   const rows = useMemo(
     () => buildTranscript(messages, delivery.unsentMessages, userId),
@@ -66,7 +73,7 @@ export function Conversation({
   useReadPosition(thread, messages.at(-1)?.id);
 
   function sendText(text: string): Promise<void> {
-    listRef.current?.scrollToEnd({ animated: false });
+    restoreAnchor();
     return delivery.sendText(text);
   }
 
@@ -83,7 +90,7 @@ export function Conversation({
         <QueryBanner query={query} />
       </Column>
       <FlashList
-        ref={listRef}
+        {...listProps}
         data={rows}
         keyExtractor={(row) => row.key}
         renderItem={({ item }) =>
@@ -97,7 +104,7 @@ export function Conversation({
             />
           )
         }
-        maintainVisibleContentPosition={chatPosition}
+        maintainVisibleContentPosition={{ startRenderingFromBottom: true }}
         onStartReached={() => loadNextPage(paging)}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
@@ -110,7 +117,10 @@ export function Conversation({
               onPress={() => loadNextPage(paging)}
             />
           ) : (
-            <ScamNotice viewerRole={thread.viewerRole} />
+            <>
+              <ScamNotice viewerRole={thread.viewerRole} />
+              {rows.length === 0 && thread.status === 'open' && firstMessagePrompt}
+            </>
           )
         }
       />

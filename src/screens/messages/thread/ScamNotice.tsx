@@ -5,9 +5,9 @@ import { Banner } from '@/ui/Banner';
 
 const adviceByRole = {
   buyer:
-    'Don’t send money before you’ve seen the aircraft and its title search. Choose the escrow company yourself. Tailscope never handles payments.',
+    'Don’t send money before you’ve seen the aircraft and its title search. Choose the escrow company yourself.',
   seller:
-    'Never refund an overpayment or pay a buyer’s shipper. Confirm funds with an escrow company you know. Tailscope never handles payments.',
+    'Never refund an overpayment or pay a buyer’s shipper. Confirm funds with an escrow company you know.',
 };
 
 export function ScamNotice({ viewerRole }: Pick<ThreadSummary, 'viewerRole'>): ReactNode {

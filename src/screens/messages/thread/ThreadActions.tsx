@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { AbuseReportSheet } from '@/components/AbuseReportSheet';
 import { reportThread, type ThreadSummary } from '@/core/api/generated';
@@ -7,7 +8,32 @@ import { threadAbuseReasonLabels } from '@/core/messages/format';
 import { useBlockMutation } from '@/core/messages/queries';
 import { useServices } from '@/core/services';
 import { IconButton } from '@/ui/IconButton';
-import { Row } from '@/ui/Stack';
+import { Column, Row } from '@/ui/Stack';
+import { Text } from '@/ui/Text';
+import { MIN_TOUCH_SIZE, spacing } from '@/ui/theme';
+import { COMPACT_FONT_SCALE } from '@/ui/typography';
+
+const ACTIONS_WIDTH = 2 * MIN_TOUCH_SIZE + spacing.lg;
+
+function ParticipantTitle({ thread }: { thread: ThreadSummary }): ReactNode {
+  // The title is centered, so the actions' width is reserved on both sides.
+  const maxWidth = useWindowDimensions().width - 2 * ACTIONS_WIDTH;
+  return (
+    <Column accessible role="heading" align="center">
+      <Text
+        variant="bodyStrong"
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        style={{ maxWidth }}
+      >
+        {thread.otherUser.displayName}
+      </Text>
+      <Text variant="footnote" color="textSecondary" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+        {thread.viewerRole === 'buyer' ? 'Seller' : 'Buyer'}
+      </Text>
+    </Column>
+  );
+}
 
 function BlockButton({ thread }: { thread: ThreadSummary }): ReactNode {
   const { dialogs } = useServices();
@@ -42,7 +68,7 @@ export function ThreadActions({ thread }: { thread: ThreadSummary }): ReactNode 
       </Row>
     );
     navigation.setOptions({
-      headerTitle: thread.otherUser.displayName,
+      headerTitle: () => <ParticipantTitle thread={thread} />,
       headerRight: thread.lastMessage ? () => actions : undefined,
     });
     return () => navigation.setOptions({ headerTitle: undefined, headerRight: undefined });

@@ -15,7 +15,7 @@ const mutationKey = ['sendMessage'];
 
 type DeliveryAttempt = MutationState<unknown, Error, MessageCreate>;
 
-/** Returns the latest attempt to send `message`, or undefined if the app has since restarted. */
+/** Returns the latest attempt to send `message`, or undefined if none is still in memory. */
 export function useDeliveryAttempt({ clientId }: MessageCreate): DeliveryAttempt | undefined {
   const attempts = useMutationState<DeliveryAttempt>({ filters: { mutationKey } });
   return attempts.findLast(({ variables }) => variables?.clientId === clientId);
