@@ -45,6 +45,11 @@ def get_sample_id(index: int) -> str:
     return str(UUID(int=index + 1, version=4))
 
 
+def read_listing_rows() -> list[dict[str, str]]:
+    with LISTINGS_PATH.open(encoding="utf-8", newline="") as file:
+        return list(csv.DictReader(file))
+
+
 def draw_photos(index: int, row: dict[str, str]) -> list[bytes]:
     livery = LIVERIES[index % len(LIVERIES)]
     aircraft = draw_aircraft(AIRFRAMES[row["airframe"]], livery, row["tail_number"])
@@ -85,8 +90,7 @@ def add_photos(settings: Settings, listing: Listing, jpegs: list[bytes]) -> None
 def load_sample_listings(session: Session, settings: Settings) -> None:
     if session.scalar(select(Listing.id).limit(1)):
         return
-    with LISTINGS_PATH.open(encoding="utf-8", newline="") as file:
-        rows = list(csv.DictReader(file))
+    rows = read_listing_rows()
     # Pillow releases the GIL, so the illustrations are drawn in parallel.
     with ThreadPoolExecutor(max_workers=4) as executor:
         for index, jpegs in enumerate(executor.map(draw_photos, range(len(rows)), rows)):

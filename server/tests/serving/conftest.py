@@ -3,17 +3,15 @@
 import os
 import subprocess
 import sys
-import time
 from contextlib import contextmanager
 from dataclasses import dataclass
 from pathlib import Path
-from threading import Thread
 
 import httpx2
 import pytest
 
 from benchmarks.harness import find_free_port, wait_until_ready
-from dev.replay_feed import ReplayServer
+from benchmarks.traffic import run_replay_feed
 from tailscope.settings import ServerSettings
 
 
@@ -27,16 +25,14 @@ class Server:
 
 @pytest.fixture(scope="session")
 def mock_source_url():
-    with ReplayServer([{"now": time.time(), "ac": []}]) as mock:
-        Thread(target=mock.serve_forever, daemon=True).start()
-        yield mock.url
-        mock.shutdown()
+    with run_replay_feed() as feed:
+        yield feed.url
 
 
 @pytest.fixture(scope="session")
 def run_server(mock_source_url, tmp_path_factory):
     @contextmanager
-    def run_server_process(settings):
+    def run_server_process(settings, python=sys.executable):
         port = find_free_port()
         log_path = tmp_path_factory.mktemp("logs") / "server.log"
         environment = {
@@ -49,10 +45,12 @@ def run_server(mock_source_url, tmp_path_factory):
             # The server has to ignore this, or each worker would run the daily imports.
             "WEB_CONCURRENCY": "4",
         }
-        command = [sys.executable, "-m", "tailscope", "serve", "--port", str(port)]
+        command = [python, "-m", "tailscope", "serve", "--port", str(port)]
         with (
             log_path.open("w") as log,
-            subprocess.Popen(command, env=environment, stdout=log, stderr=log) as process,
+            subprocess.Popen(
+                command, cwd=log_path.parent, env=environment, stdout=log, stderr=log
+            ) as process,
             httpx2.Client(base_url=f"http://127.0.0.1:{port}", timeout=60) as client,
         ):
             try:
