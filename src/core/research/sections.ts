@@ -42,7 +42,7 @@ function getSectionTitle(directives: AircraftDirectives, directive: AircraftDire
   if (serialMatch === 'out_of_range') return 'Serial appears outside the range';
   if (matchBasis === 'category') return 'For the equipment you chose';
   if (matchBasis === 'make') return 'No model list, so read the text';
-  if (matchBasis === 'text') return 'Also check: model named in the text';
+  if (matchBasis === 'text') return 'Also check: named in the text';
   if (matchBasis === 'series') return 'Also check: same engine series';
   if (product === 'appliance') return 'Listed for this aircraft or engine';
   if (product === 'airframe') return 'Check for this aircraft';

@@ -70,10 +70,10 @@ test('checked equipment categories are sent to the server', async () => {
   await user.press(screen.getByRole('button', { name: /Choose installed equipment/ }));
   await user.press(await screen.findByRole('checkbox', { name: /Ignition switches/ }));
   await user.press(screen.getByRole('checkbox', { name: /Magnetos/ }));
+  await user.press(screen.getByRole('button', { name: 'Done' }));
 
-  await waitFor(() =>
-    expect(getLastRequestParams().categoryIds).toEqual(['ignition-switches', 'magnetos']),
-  );
+  await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
+  expect(getLastRequestParams().categoryIds).toEqual(['ignition-switches', 'magnetos']);
 });
 
 test.each([

@@ -20,6 +20,7 @@ INDEX = build_model_index(
         ],
         "Airbus SAS": ["A320-214", "A321-211", "A320 SERIES (ALL)"],
         "Airbus Helicopters": ["AS350B2"],
+        "Deutsche Aircraft GmbH": ["328-100"],
         "Dassault Aviation": ["MYSTERE-FALCON 50"],
         "Schempp-Hirth Flugzeugbau": ["DISCUS-2A", "VENTUS-2A"],
         "Sikorsky Aircraft Corporation": ["S-55B"],
@@ -68,11 +69,12 @@ def test_unlisted_model_finds_the_closest_models_and_says_so(model, expected_mod
     assert match.is_approximate
 
 
-def test_distinctive_designator_needs_no_make():
-    assert get_ids(match_airframe(INDEX, "JONES REBUILDERS", "PA-28-140")) == {"PA-28-140"}
+@pytest.mark.parametrize("model", ["PA-28-140", "328-100"])
+def test_distinctive_designator_needs_no_make(model):
+    assert get_ids(match_airframe(INDEX, "JONES REBUILDERS", model)) == {model}
 
 
-def test_numeric_designator_needs_the_make():
+def test_short_numeric_designator_needs_the_make():
     assert get_ids(match_airframe(INDEX, "JONES REBUILDERS", "172")) == set()
 
 
@@ -160,3 +162,14 @@ def test_name_in_an_appliance_directive_does_not_hide_the_base_model():
     )
 
     assert get_ids(match_airframe(index, "PIPER", "PA-31-310")) == {"airframe", "heater"}
+
+
+def test_military_model_gets_the_directives_of_every_surplus_certificate_holder():
+    index = DirectiveIndex(
+        [
+            build_directive("bell", "Bell Textron Canada Limited", "206A-1 (OH-58A)"),
+            build_directive("surplus", "Arrow Falcon Exporters, Inc.", "OH-58A"),
+        ]
+    )
+
+    assert get_ids(match_airframe(index, "BELL", "OH-58A")) == {"bell", "surplus"}

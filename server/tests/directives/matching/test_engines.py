@@ -2,8 +2,14 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
+from tailscope.directives.matching.index import DirectiveIndex
 from tailscope.directives.matching.products import match_chosen_engine, match_engine
-from tests.directives.matching.factories import build_model_index, get_bases_by_id, get_ids
+from tests.directives.matching.factories import (
+    build_directive,
+    build_model_index,
+    get_bases_by_id,
+    get_ids,
+)
 
 INDEX = build_model_index(
     {
@@ -72,3 +78,20 @@ def test_choosing_the_registry_engine_again_hides_nothing(model):
     match = match_chosen_engine(INDEX, "Lycoming", model, registry_match=registry_match)
 
     assert get_ids(match) == get_ids(registry_match)
+
+
+@pytest.mark.parametrize(
+    ("applicability", "expected_bases"),
+    [
+        ("All PT6A series engines.", {"id": "text"}),
+        ("Model PT6A–140 engines.", {"id": "text"}),
+        ("Model PT6A–28 engines.", {}),
+    ],
+)
+def test_text_can_name_a_turbine_that_the_model_list_omits(applicability, expected_bases):
+    make = "Pratt & Whitney Canada"
+    directive = build_directive("id", make, "PT6A-28", kind="engine", applicability=applicability)
+
+    match = match_engine(DirectiveIndex([directive]), make, "PT6A-140")
+
+    assert get_bases_by_id(match) == expected_bases

@@ -10,7 +10,11 @@ FILLER_WORDS = SERIES_WORDS | {
     *("MODEL", "OR", "TYPE", "VARIANT", "MARK", "MK", "INDUSTRIE"),
     *("ARMY", "NAVY", "USAF", "MILITARY"),
 }
+SERIES_SUFFIX = " SERIES"
 MIN_DISTINCTIVE_KEY_LENGTH = 4
+# Two manufacturers with one longer designator (DHC-8-102) have held the same type certificate.
+MAX_COINCIDENT_KEY_LENGTH = 6
+MIN_DISTINCTIVE_DIGIT_COUNT = 5
 
 TOKEN_PATTERN = re.compile(r"[A-Z]+|[0-9]+|\+")
 # Letters that follow a digit belong to the code: 7GCBC has no name word.
@@ -18,7 +22,7 @@ NAME_WORD_PATTERN = re.compile(r"(?<![A-Z0-9])[A-Z]{4,}")
 PARENTHESIZED_PATTERN = re.compile(r"\(.*\)|\(.*")
 # Parentheses that hold part of the name, or a wildcard, instead of a second designator.
 QUALIFIER_PATTERN = re.compile(r"\(\s*(SERIES|ALL|PROPELLER|)\s*\)")
-MENTION_PATTERN = re.compile(r"(?<![\w/-])[A-Z0-9][A-Z0-9/-]+[A-Z0-9]\+?(?![\w/+-])")
+MENTION_PATTERN = re.compile(r"(?<![\w/-])([A-Z0-9][A-Z0-9/-]+[A-Z0-9]\+?)(?![\w/+-])( [Ss]eries)?")
 ROMAN_MARK_PATTERN = re.compile(r"MK\W*(I{1,3})\b")
 
 
@@ -93,14 +97,22 @@ def parse_alternate_designators(model: str) -> list[Designator]:
 
 
 def find_mentioned_keys(text: str) -> set[str]:
-    """Return the keys of the words with letters and digits. A number alone could be anything."""
-    keys = {word.replace("-", "").replace("/", "") for word in MENTION_PATTERN.findall(text)}
-    return {key for key in keys if not key.isdigit() and not key.isalpha()}
+    """Return the keys of the words with letters and digits. A number alone could be anything.
+
+    "PT6A series" gives both PT6A and PT6A with SERIES_SUFFIX.
+    """
+    keys = set()
+    for word, suffix in MENTION_PATTERN.findall(text.replace("–", "-")):
+        key = word.replace("-", "").replace("/", "")
+        if not key.isdigit() and not key.isalpha():
+            keys |= {key, key + suffix.upper()}
+    return keys
 
 
 def is_distinctive_key(key: str) -> bool:
-    """Many manufacturers have a model 100 or A-1. A GC-1B is unlikely to be named twice."""
-    return len(key) >= MIN_DISTINCTIVE_KEY_LENGTH and not key.isdigit() and not key.isalpha()
+    """Many manufacturers have a model 100 or A-1. Only one has a GC-1B or a 328-100."""
+    min_length = MIN_DISTINCTIVE_DIGIT_COUNT if key.isdigit() else MIN_DISTINCTIVE_KEY_LENGTH
+    return len(key) >= min_length and not key.isalpha()
 
 
 def is_in_series(designator: Designator, series: Designator) -> bool:

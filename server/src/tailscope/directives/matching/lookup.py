@@ -3,6 +3,7 @@
 from collections.abc import Iterable
 
 from tailscope.directives.matching.designators import (
+    MAX_COINCIDENT_KEY_LENGTH,
     Designator,
     is_distinctive_key,
     is_in_series,
@@ -21,9 +22,6 @@ from tailscope.directives.matching.index import (
     Spelling,
 )
 
-# Two manufacturers with one longer designator (DHC-8-102) have held the same type certificate.
-MAX_COINCIDENT_KEY_LENGTH = 6
-
 ModelMatches = dict[ListedModel, set[IndexedDirective]]
 """The matched models, each with its directives for the manufacturer in question."""
 
@@ -32,7 +30,7 @@ def merge_matches(all_matches: Iterable[ModelMatches]) -> ModelMatches:
     merged: ModelMatches = {}
     for matches in all_matches:
         for model, directives in matches.items():
-            merged[model] = merged.get(model, set()) | directives
+            merged[model] = merged[model] | directives if model in merged else directives
     return merged
 
 
@@ -105,12 +103,12 @@ class ModelLookup:
             if directive.kind == self._kind and self.is_make_named(directive)
         }
 
-    def find_mentions(self, designators: list[Designator]) -> set[IndexedDirective]:
-        """Return the manufacturer's directives whose applicability text names a designator."""
+    def find_mentions(self, keys: Iterable[str]) -> set[IndexedDirective]:
+        """Return the manufacturer's directives whose applicability text has one of `keys`."""
         return {
             directive
-            for designator in designators
-            for directive in self._index.directives_by_mention.get(designator.key, [])
+            for key in keys
+            for directive in self._index.directives_by_mention.get(key, [])
             if directive.kind == self._kind and self.is_make_named(directive)
         }
 

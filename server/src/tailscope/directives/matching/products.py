@@ -6,6 +6,7 @@ from typing import Literal
 
 from tailscope.aircraft.naming.engine_names import OPPOSED_PREFIX_PATTERN, SERIES_PATTERN
 from tailscope.directives.matching.designators import (
+    SERIES_SUFFIX,
     Designator,
     normalize_name,
     parse_alternate_designators,
@@ -57,10 +58,8 @@ def match_airframe(
     lookup = ModelLookup(index, "aircraft", make)
     any_make_lookup = ModelLookup(index, "aircraft", make, is_make_required=is_make_required)
     designators = lookup.resolve_aliases(parse_designator(model))
-    equal_matches = (
-        merge_matches(map(lookup.find_equal, designators))
-        or merge_matches(map(any_make_lookup.find_equal, designators))
-        or merge_matches(map(lookup.find_equal, parse_alternate_designators(model)))
+    equal_matches = merge_matches(map(any_make_lookup.find_equal, designators)) or merge_matches(
+        map(lookup.find_equal, parse_alternate_designators(model))
     )
     closest_matches = {}
     if not any(listed_model.has_own_directive for listed_model in equal_matches):
@@ -72,7 +71,7 @@ def match_airframe(
     return ProductMatch(
         models=complete_matches(any_make_lookup, matches, designators),
         make_directives=lookup.find_make_directives(),
-        text_directives=lookup.find_mentions(designators),
+        text_directives=lookup.find_mentions(item.key for item in designators),
         is_approximate=bool(closest_matches),
     )
 
@@ -158,7 +157,11 @@ def find_engine_models(lookup: ModelLookup, model: str) -> ProductMatch:
     return ProductMatch(
         models=complete_matches(lookup, matches, designators),
         series_models=merge_matches(related),
-        text_directives=lookup.find_mentions(designators),
+        text_directives=lookup.find_mentions(
+            key
+            for item in designators
+            for key in (item.key, *(prefix + SERIES_SUFFIX for prefix in item.prefixes))
+        ),
         series_keys=frozenset(item.key for item in designators if is_series),
         make_directives=lookup.find_make_directives(),
     )
