@@ -1,8 +1,8 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import type { MarketSubject } from './subject';
 import { getListingMarketValue, getMarketValue, type MarketValue } from '../api/generated';
 import { LISTINGS_KEY } from '../listings/queries';
-import type { MarketSubject } from './subject';
 
 /** With `listingId`, that listing's own aircraft is not a comparable. */
 export function useMarketValueQuery(

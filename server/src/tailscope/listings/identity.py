@@ -65,6 +65,7 @@ def find_family_member(session: Session, make: str, model: str) -> ModelSummary 
 
     Trailing words that no model has, such as the conversion in "M20K 252TSE", are ignored.
     """
+    make = find_listed_make(make.upper()) or make
     words = model.split()
     for word_count in range(len(words), 0, -1):
         if matches := search_models(session, " ".join([make, *words[:word_count]])):

@@ -94,7 +94,9 @@ def resolve_model(session: Session, make: str, model: str) -> AircraftModel | No
     "Beechcraft", "Bonanza A36" is the Beech A36, and "Piper", "Archer" is the PA-28-181.
     "Cessna", "Skyhawk" names several models.
     """
-    name = name_factory_model(find_listed_make(make.upper()) or make, model.upper())
+    # Searching for "Piper Aircraft" would find only the models registered under that spelling.
+    make = find_listed_make(make.upper()) or make
+    name = name_factory_model(make, model.upper())
     if exact_match := session.get(AircraftModel, build_model_id(*name)):
         return exact_match
 
@@ -111,9 +113,12 @@ def resolve_model(session: Session, make: str, model: str) -> AircraftModel | No
     if designated:
         # "R44 II" contains the designators R44 and R44 II.
         return session.get(AircraftModel, max(designated, key=lambda item: len(item.model)).id)
-    named = [
-        item
+    names = [
+        item.marketing_name
         for item in candidates
         if item.marketing_name and normalize_designator(item.marketing_name) in word_groups
     ]
+    # "Seneca II" contains the names Seneca and Seneca II.
+    longest_name = max(names, key=len, default="")
+    named = [item for item in candidates if item.marketing_name == longest_name]
     return session.get(AircraftModel, named[0].id) if len(named) == 1 else None
