@@ -82,4 +82,4 @@ class SmtpMailer:
         try:
             asyncio.run(asyncio.wait_for(delivery, self.timeout_seconds))
         except (aiosmtplib.SMTPException, OSError) as error:
-            raise MailError(f"{settings.smtp_host}:{settings.smtp_port}: {error!r}") from error
+            raise MailError(f"{settings.smtp_host}: {error!r}") from error

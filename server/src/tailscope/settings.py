@@ -35,7 +35,8 @@ class ServerSettings(Settings):
     secret_key: Annotated[SecretStr, Field(min_length=MIN_SECRET_KEY_LENGTH)]
 
     smtp_host: str | None = None
-    smtp_port: Annotated[int, Field(ge=1, le=65535)] = 587
+    # None selects the standard port of smtp_security: 587, 465 or 25.
+    smtp_port: Annotated[int, Field(ge=1, le=65535)] | None = None
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None

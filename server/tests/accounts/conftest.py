@@ -31,10 +31,21 @@ def smtp_settings(settings):
 
 
 @pytest.fixture
-def smtp_inbox(smtp_settings):
-    """The inbox of an SMTP server that listens at the address in `smtp_settings`."""
-    inbox = SmtpInbox()
-    controller = Controller(inbox, hostname=smtp_settings.smtp_host, port=smtp_settings.smtp_port)
-    controller.start()
-    yield inbox
-    controller.stop()
+def start_smtp_server(request, smtp_settings):
+    """Starts a server at the address in `smtp_settings` and returns its inbox."""
+
+    def start_server(**options):
+        inbox = SmtpInbox()
+        controller = Controller(
+            inbox, hostname=smtp_settings.smtp_host, port=smtp_settings.smtp_port, **options
+        )
+        controller.start()
+        request.addfinalizer(controller.stop)
+        return inbox
+
+    return start_server
+
+
+@pytest.fixture
+def smtp_inbox(start_smtp_server):
+    return start_smtp_server()

@@ -60,6 +60,7 @@ def test_display_name_is_normalized_and_saved(client, sign_in, display_name, exp
     [
         ("  ", "Enter a name."),
         ("\u200b", "Enter a name."),
+        ("Tailscope user", "Choose a name of your own."),
         ("a" * 51, "Use at most 50 characters."),
         ("Pat\x00", "The name contains a character that can’t be shown."),
     ],

@@ -6,6 +6,7 @@ from typing import Annotated
 from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, AwareDatetime, Field
 
+from tailscope.accounts.models import DEFAULT_DISPLAY_NAME
 from tailscope.entitlements.tiers import Tier
 from tailscope.schemas import ApiModel
 
@@ -34,6 +35,9 @@ def normalize_display_name(text: str) -> str:
     name = " ".join(text.split())
     if not any(character.isalnum() for character in name):
         raise ValueError("Enter a name.")
+    # This name marks an account that has none, so the app would keep asking for one.
+    if name == DEFAULT_DISPLAY_NAME:
+        raise ValueError("Choose a name of your own.")
     if len(name) > MAX_DISPLAY_NAME_LENGTH:
         raise ValueError(f"Use at most {MAX_DISPLAY_NAME_LENGTH} characters.")
     if any(unicodedata.category(character) == "Cc" for character in name):
