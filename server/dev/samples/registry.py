@@ -11,7 +11,6 @@ from pathlib import Path
 from sqlalchemy.orm import Session
 
 from tailscope.aircraft.importer.records import (
-    DeregisteredRecord,
     EngineRecord,
     ModelRecord,
     RegistrationRecord,
@@ -35,7 +34,12 @@ def build_registration(row: dict[str, str], today: date) -> RegistrationRecord:
     day_count = row.pop("days_until_end")
     end_date = (today + timedelta(days=int(day_count))).isoformat() if day_count else ""
     return RegistrationRecord(
-        **row, kit_make="", kit_model="", last_action_date="", end_date=end_date
+        **row,
+        kit_make="",
+        kit_model="",
+        expiration_date=end_date if row["status"] else "",
+        last_action_date="",
+        cancellation_date="" if row["status"] else end_date,
     )
 
 
@@ -47,7 +51,7 @@ def load_sample_registry(session: Session, _settings: Settings) -> None:
     records = RegistryRecords(
         models=[ModelRecord(**row) for row in read_rows("models.csv")],
         engines=[EngineRecord(**row) for row in read_rows("engines.csv")],
-        deregistered=[DeregisteredRecord(*record) for record in registrations if not record.status],
+        deregistered=[record for record in registrations if not record.status],
         current=[record for record in registrations if record.status],
     )
     row_count = replace_registry(session, records)

@@ -63,6 +63,7 @@ def paused_import(archive_path, environment):
         ("ENGINE.txt", lambda data: data.replace(b"MFR,MODEL", b"MODEL,MFR"), "another order"),
         ("MASTER.txt", lambda data: data.splitlines()[1], "does not start with its header"),
         ("MASTER.txt", lambda data: data.splitlines()[0], "has 0 records, expected at least 1"),
+        ("MASTER.txt", lambda data: data.replace(b"\n", b""), "has 0 records"),
         ("ACFTREF.txt", lambda data: data.splitlines()[0], "ACFTREF.txt is incomplete"),
         ("ENGINE.txt", lambda data: data.splitlines()[0], "ENGINE.txt is incomplete"),
         ("MASTER.txt", lambda data: data.replace(b"734AB", b"0TEST"), "'0TEST' is not a valid"),

@@ -1,7 +1,8 @@
 import pytest
 
+from tailscope.aircraft.importer.fleets import Fleet
 from tailscope.aircraft.importer.identification import identify_model
-from tailscope.aircraft.importer.model_rows import Fleet, build_model_row
+from tailscope.aircraft.importer.model_rows import build_model_row
 from tailscope.aircraft.importer.records import ModelRecord
 
 RECORD = ModelRecord("05601AB", "", "", "4", "1", "0", "01", "004", "CLASS 1")
@@ -90,7 +91,7 @@ def test_certification_combines_maker_and_certificate(
     ],
 )
 def test_configuration_is_listed_inferred_or_unknown(make, model, overrides, expected):
-    row = build_model_row(identify_variant(make, model, **overrides), Fleet(1, [], []))
+    row = build_model_row([Fleet(identify_variant(make, model, **overrides), "")])
 
     assert row["configuration"] == expected
 
@@ -102,8 +103,8 @@ def test_unrecognized_maker_is_not_called_homebuilt_under_another_certificate():
 
 
 def test_year_range_ignores_a_mistyped_year():
-    fleet = Fleet(100, [1907, *[1977] * 49, *[1980] * 49, 2023], [])
+    years = ["1907", *["1977"] * 49, *["1980"] * 49, "2023", ""]
 
-    row = build_model_row(identify_variant("CESSNA", "172N"), fleet)
+    row = build_model_row([Fleet(identify_variant("CESSNA", "172N"), "", years)])
 
     assert (row["year_from"], row["year_to"]) == (1977, 1980)

@@ -7,7 +7,7 @@ from contextlib import contextmanager
 from datetime import date
 from operator import itemgetter
 from pathlib import Path, PurePosixPath
-from typing import TextIO, cast
+from typing import BinaryIO, cast
 from zipfile import BadZipFile, ZipFile, ZipInfo
 
 from rich.progress import Progress
@@ -20,16 +20,13 @@ from tailscope.aircraft.importer.layouts import (
     FileLayout,
 )
 from tailscope.aircraft.importer.records import (
-    DeregisteredRecord,
     EngineRecord,
     ModelRecord,
-    RegistrationRecord,
     RegistryRecords,
 )
 from tailscope.datasets.importing import DataImportError
 
-PROGRESS_INTERVAL_ROWS = 10_000
-READ_BUFFER_BYTES = 256 * 1024
+READ_BUFFER_BYTES = 64 * 1024
 
 
 @contextmanager
@@ -54,7 +51,8 @@ def get_release_date(archive: ZipFile) -> date:
 
 
 def validate_header(header: str, layout: FileLayout) -> None:
-    actual = [name.strip() for name in header.rstrip(", \n").split(",")]
+    # In a file without line feeds, `header` continues with every record.
+    actual = [name.strip() for name in header.partition("\r")[0].strip("\ufeff, \n").split(",")]
     expected = list(layout.widths_by_column)
     if actual == expected:
         return
@@ -70,35 +68,36 @@ def validate_header(header: str, layout: FileLayout) -> None:
     )
 
 
-def parse_rows(lines: TextIO, layout: FileLayout) -> Iterator[Iterator[str]]:
-    """Yield the selected fields of each line. Fields can contain commas, so lines are sliced."""
-    validate_header(lines.readline(), layout)
-    select_fields = itemgetter(*layout.list_slices())
-    expected_length = layout.line_length
-    for line_number, line in enumerate(lines, start=2):
-        actual_length = len(line.rstrip())
-        if actual_length == expected_length:
-            yield map(str.strip, select_fields(line))
-        elif actual_length > 0:
-            raise DataImportError(
-                f"Line {line_number} of {layout.file_name} has {actual_length} characters, "
-                f"expected {expected_length}. The file is truncated or its layout has changed."
-            )
-
-
 def read_rows(
     archive: ZipFile, layout: FileLayout, progress: Progress, *, min_row_count: int = 0
-) -> Iterator[Iterator[str]]:
+) -> Iterator[tuple[str, ...]]:
+    """Yield each line's selected fields, padded. Fields can contain commas, so lines are sliced."""
     member = get_member(archive, layout.file_name)
-    task = progress.add_task(f"Reading {layout.file_name}", total=member.file_size)
+    select_fields = itemgetter(*layout.list_slices())
+    expected_length = layout.line_length
     row_count = 0
-    file = io.BufferedReader(cast(io.RawIOBase, archive.open(member)), READ_BUFFER_BYTES)
-    with io.TextIOWrapper(file, encoding="utf-8-sig") as lines:
+    description = f"Reading {layout.file_name}"
+    with archive.open(member) as file:
+        tracked_file = progress.wrap_file(
+            cast(BinaryIO, file), member.file_size, description=description
+        )
+        # Decoding line by line takes half the time of a TextIOWrapper.
+        lines = map(
+            bytes.decode, io.BufferedReader(cast(io.RawIOBase, tracked_file), READ_BUFFER_BYTES)
+        )
         try:
-            for row_count, row in enumerate(parse_rows(lines, layout), start=1):
-                if row_count % PROGRESS_INTERVAL_ROWS == 0:
-                    progress.update(task, completed=row_count * layout.line_length)
-                yield row
+            validate_header(next(lines, ""), layout)
+            for line_number, line in enumerate(lines, start=2):
+                actual_length = len(line.rstrip())
+                if actual_length == expected_length:
+                    row_count += 1
+                    yield select_fields(line)
+                elif actual_length > 0:
+                    raise DataImportError(
+                        f"Line {line_number} of {layout.file_name} has {actual_length} characters, "
+                        f"expected {expected_length}. The file is truncated or its layout has "
+                        "changed."
+                    )
         except UnicodeDecodeError as error:
             raise DataImportError(f"{layout.file_name} is not UTF-8: {error.reason}.") from error
     if row_count < min_row_count:
@@ -106,7 +105,6 @@ def read_rows(
             f"{layout.file_name} has {row_count:,} records, expected at least {min_row_count:,} "
             "(see TAILSCOPE_REGISTRY_MIN_ROW_COUNT)."
         )
-    progress.update(task, completed=member.file_size)
 
 
 def read_records(archive: ZipFile, progress: Progress, *, min_row_count: int) -> RegistryRecords:
@@ -116,9 +114,11 @@ def read_records(archive: ZipFile, progress: Progress, *, min_row_count: int) ->
     deregistered_rows = read_rows(
         archive, DEREGISTERED_LAYOUT, progress, min_row_count=min_row_count // 2
     )
+    model_rows = read_rows(archive, MODEL_LAYOUT, progress)
+    engine_rows = read_rows(archive, ENGINE_LAYOUT, progress)
     return RegistryRecords(
-        models=map(ModelRecord._make, read_rows(archive, MODEL_LAYOUT, progress)),
-        engines=map(EngineRecord._make, read_rows(archive, ENGINE_LAYOUT, progress)),
-        deregistered=map(DeregisteredRecord._make, deregistered_rows),
-        current=map(RegistrationRecord._make, current_rows),
+        models=(ModelRecord._make(map(str.strip, row)) for row in model_rows),
+        engines=(EngineRecord._make(map(str.strip, row)) for row in engine_rows),
+        deregistered=deregistered_rows,
+        current=current_rows,
     )

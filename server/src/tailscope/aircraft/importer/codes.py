@@ -17,8 +17,8 @@ AMATEUR_BUILT_AIRWORTHINESS = "42"
 SHARED_CODE_BLOCKS = ("05", "06")
 # AC-WEIGHT: an unmanned aircraft of up to 55 lb.
 SMALL_UNMANNED_WEIGHT_CLASS = "CLASS 4"
-# "None" and "unknown".
-PLACEHOLDER_ENGINE_CODES = ("00000", "99999")
+# Blank, "none" and "unknown".
+PLACEHOLDER_ENGINE_CODES = ("", "00000", "99999")
 
 STATUS_CODES: dict[RegistrationStatus, list[str]] = {
     # After V, M and T, these record a notice or a missing report, which ends no registration.

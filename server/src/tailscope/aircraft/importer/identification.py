@@ -1,5 +1,6 @@
 """Decides which model a registration belongs to, and whether its maker may be named."""
 
+import sys
 from typing import NamedTuple
 
 from tailscope.aircraft.identifiers import build_model_id
@@ -41,8 +42,8 @@ class ModelVariant(NamedTuple):
 
 class Identification(NamedTuple):
     variant: ModelVariant
-    # None if the code names an individual builder.
-    model_code: str | None
+    # Empty if the code names an individual builder.
+    model_code: str
     builder_words: list[str]
 
 
@@ -116,15 +117,16 @@ def identify_model(
         certification=certification,
         aircraft_type=record.aircraft_type,
         engine_type=record.engine_type,
-        engine_count=record.engine_count,
-        seat_count=record.seat_count,
-        weight_class=record.weight_class,
+        # An import keeps 30,000 variants, which share a few hundred of these values.
+        engine_count=sys.intern(record.engine_count),
+        seat_count=sys.intern(record.seat_count),
+        weight_class=sys.intern(record.weight_class),
     )
     if make is None:
-        return Identification(variant, None, list_name_words(record.make))
+        return Identification(variant, "", list_name_words(record.make))
     return Identification(variant, record.code, [])
 
 
 UNKNOWN_MODEL = Identification(
-    ModelVariant("unknown-model", "Unknown", "model", "other", "", "", "", "", ""), None, []
+    ModelVariant("unknown-model", "Unknown", "model", "other", "", "", "", "", ""), "", []
 )

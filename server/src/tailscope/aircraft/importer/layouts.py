@@ -9,8 +9,8 @@ class FileLayout:
     file_name: str
     # In file order. A comma follows every field, the last one included.
     widths_by_column: dict[str, int]
-    # In the order of the fields of the file's record type.
-    selected_columns: list[str]
+    # In the order of the fields of the file's record type. None gives an empty field.
+    selected_columns: list[str | None]
 
     @property
     def line_length(self) -> int:
@@ -21,7 +21,8 @@ class FileLayout:
         starts = accumulate((width + 1 for width in widths.values()), initial=0)
         offsets = dict(zip(widths, starts, strict=False))
         return [
-            slice(offsets[name], offsets[name] + widths[name]) for name in self.selected_columns
+            slice(offsets[name], offsets[name] + widths[name]) if name else slice(0)
+            for name in self.selected_columns
         ]
 
 
@@ -40,8 +41,8 @@ MASTER_LAYOUT = FileLayout(
     },
     selected_columns=[
         "N-NUMBER", "SERIAL NUMBER", "MFR MDL CODE", "ENG MFR MDL", "YEAR MFR", "TYPE REGISTRANT",
-        "CERTIFICATION", "KIT MFR", "KIT MODEL", "LAST ACTION DATE", "STATUS CODE",
-        "EXPIRATION DATE",
+        "CERTIFICATION", "KIT MFR", "KIT MODEL", "STATUS CODE", "EXPIRATION DATE",
+        "LAST ACTION DATE", None,
     ],
 )
 DEREGISTERED_LAYOUT = FileLayout(
@@ -58,9 +59,10 @@ DEREGISTERED_LAYOUT = FileLayout(
         **{f"OTHER-NAMES({number})": 50 for number in range(1, 6)},
         "KIT MFR": 30, "KIT MODEL": 20, "MODE S CODE HEX": 10,
     },
+    # STATUS-CODE is not selected, because it is the status before the cancellation.
     selected_columns=[
         "N-NUMBER", "SERIAL-NUMBER", "MFR-MDL-CODE", "ENG-MFR-MDL", "YEAR-MFR", "INDICATOR-GROUP",
-        "CERTIFICATION", "KIT MFR", "KIT MODEL", "LAST-ACT-DATE", "STATUS-CODE", "CANCEL-DATE",
+        "CERTIFICATION", "KIT MFR", "KIT MODEL", None, None, "LAST-ACT-DATE", "CANCEL-DATE",
     ],
 )
 MODEL_LAYOUT = FileLayout(

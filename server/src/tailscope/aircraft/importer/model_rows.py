@@ -1,34 +1,25 @@
 """Builds the rows of engines, model codes and models."""
 
 from collections import Counter
-from collections.abc import Iterable, Iterator, Mapping
+from collections.abc import Iterable, Iterator, Sequence
+from itertools import groupby
+from operator import attrgetter
 from statistics import mode
-from typing import Any, NamedTuple
-
-from sqlalchemy import func, select
-from sqlalchemy.orm import Session
+from typing import Any
 
 from tailscope.aircraft.importer import codes
+from tailscope.aircraft.importer.fleets import Fleet, FleetIndex
 from tailscope.aircraft.importer.identification import ModelVariant
-from tailscope.aircraft.importer.records import EngineRecord, ModelRecord
-from tailscope.aircraft.models import Configuration, Registration
+from tailscope.aircraft.importer.records import EngineRecord
+from tailscope.aircraft.models import Configuration
 from tailscope.aircraft.naming.designs import find_design
 from tailscope.aircraft.naming.engine_names import format_engine_name, is_engine_series
 from tailscope.aircraft.naming.makes import get_public_spelling
 
 # Owners report the year themselves, so this share at each end of a model's years is ignored.
 YEAR_OUTLIER_SHARE = 0.02
-REGISTRATION_COUNT = func.count().filter(Registration.status != "deregistered")
 
 Row = dict[str, Any]
-
-
-class Fleet(NamedTuple):
-    """The registrations of one model."""
-
-    registration_count: int
-    years: list[int]
-    engine_codes: list[str]
 
 
 def parse_count(text: str) -> int | None:
@@ -70,12 +61,22 @@ def infer_configuration(variant: ModelVariant) -> Configuration:
     return "propeller_twin" if is_twin and engine_type in ("piston", "turboprop") else "unknown"
 
 
-def build_model_row(variant: ModelVariant, fleet: Fleet) -> Row:
+def find_most_common_variant(fleets: Iterable[Fleet]) -> ModelVariant:
+    record_counts: dict[ModelVariant, int] = {}
+    for fleet in fleets:
+        record_counts[fleet.variant] = record_counts.get(fleet.variant, 0) + fleet.record_count
+    return max(record_counts, key=record_counts.__getitem__)
+
+
+def build_model_row(fleets: Sequence[Fleet]) -> Row:
+    """`fleets` are those of one model."""
+    variant = find_most_common_variant(fleets)
     design = find_design(variant.make, variant.model)
     marketing_name = design.marketing_name if design else None
     if marketing_name and marketing_name.upper() in variant.model.upper():
         marketing_name = None
-    years = fleet.years
+    years = sorted([year for fleet in fleets for year in fleet.years if year])
+    engine_codes = [code for fleet in fleets for code in fleet.engine_codes if code]
     outlier_count = int(len(years) * YEAR_OUTLIER_SHARE)
     return {
         "id": variant.model_id,
@@ -89,37 +90,30 @@ def build_model_row(variant: ModelVariant, fleet: Fleet) -> Row:
         "engine_type": codes.ENGINE_TYPES.get(variant.engine_type),
         "engine_count": parse_count(variant.engine_count),
         "seat_count": parse_count(variant.seat_count),
-        "engine_code": mode(fleet.engine_codes) if fleet.engine_codes else None,
-        "year_from": years[outlier_count] if years else None,
-        "year_to": years[-1 - outlier_count] if years else None,
-        "registration_count": fleet.registration_count,
+        "engine_code": mode(engine_codes) if engine_codes else None,
+        "year_from": int(years[outlier_count]) if years else None,
+        "year_to": int(years[-1 - outlier_count]) if years else None,
+        "registration_count": sum(fleet.registration_count for fleet in fleets),
     }
 
 
-def build_model_rows(session: Session, variant_counts: Counter[ModelVariant]) -> Iterator[Row]:
-    """Yield a row for each model that the inserted registrations refer to."""
-    # In ascending order of count, so that the most common variant of a model is assigned last.
-    variants = {variant.model_id: variant for variant, _ in reversed(variant_counts.most_common())}
-    query = select(
-        Registration.model_id,
-        REGISTRATION_COUNT,
-        func.coalesce(func.group_concat(Registration.year, " "), ""),
-        func.coalesce(func.group_concat(Registration.engine_code, " "), ""),
-    ).group_by(Registration.model_id)
-    for model_id, registration_count, years, engine_codes in session.connection().execute(query):
-        fleet = Fleet(registration_count, sorted(map(int, years.split())), engine_codes.split())
-        yield build_model_row(variants[model_id], fleet)
+def build_model_rows(fleets: Iterable[Fleet]) -> Iterator[Row]:
+    """Yield a row for each model that the registrations refer to."""
+    get_model_id = attrgetter("variant.model_id")
+    for _, model_fleets in groupby(sorted(fleets, key=get_model_id), key=get_model_id):
+        yield build_model_row(list(model_fleets))
 
 
-def build_code_rows(session: Session, records: Mapping[str, ModelRecord]) -> Iterator[Row]:
-    """Yield a row for each model code that the inserted registrations refer to."""
-    query = (
-        select(Registration.model_code, Registration.model_id, REGISTRATION_COUNT)
-        .where(Registration.model_code.is_not(None))
-        .group_by(Registration.model_code)
-    )
-    for code, model_id, registration_count in session.connection().execute(query):
-        record = records[str(code)]
+def build_code_rows(fleet_index: FleetIndex) -> Iterator[Row]:
+    """Yield a row for each model code that the registrations refer to."""
+    model_ids: dict[str, str] = {}
+    registration_counts: Counter[str] = Counter()
+    for fleet in fleet_index.list_fleets():
+        if fleet.model_code:
+            model_ids[fleet.model_code] = fleet.variant.model_id
+            registration_counts[fleet.model_code] += fleet.registration_count
+    for code, model_id in sorted(model_ids.items()):
+        record = fleet_index.get_model_record(code)
         yield {
             "code": code,
             "model_id": model_id,
@@ -127,5 +121,5 @@ def build_code_rows(session: Session, records: Mapping[str, ModelRecord]) -> Ite
             "registry_model": record.model,
             "type_certificate_number": record.type_certificate_number or None,
             "type_certificate_holder": record.type_certificate_holder or None,
-            "registration_count": registration_count,
+            "registration_count": registration_counts[code],
         }

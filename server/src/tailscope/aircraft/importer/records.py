@@ -38,19 +38,20 @@ class RegistrationRecord(NamedTuple):
     airworthiness: str
     kit_make: str
     kit_model: str
-    last_action_date: str
+    # Empty, without padding, in a deregistered record.
     status: str
-    # The expiration date in MASTER.txt and the cancellation date in DEREG.txt.
-    end_date: str
+    expiration_date: str
+    last_action_date: str
+    cancellation_date: str
 
 
-class DeregisteredRecord(RegistrationRecord):
-    __slots__ = ()
+# The values of a RegistrationRecord, which may still be padded with spaces.
+RegistrationFields = tuple[str, ...]
 
 
 @dataclass(frozen=True, kw_only=True)
 class RegistryRecords:
     models: Iterable[ModelRecord]
     engines: Iterable[EngineRecord]
-    deregistered: Iterable[DeregisteredRecord]
-    current: Iterable[RegistrationRecord]
+    deregistered: Iterable[RegistrationFields]
+    current: Iterable[RegistrationFields]

@@ -1,18 +1,20 @@
 """Replaces the registry tables inside the caller's transaction."""
 
-import sys
-from collections.abc import Iterable
+import gc
+from collections.abc import Iterable, Iterator
+from contextlib import contextmanager
 from datetime import datetime
 from itertools import islice
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
 from rich.progress import Progress
-from sqlalchemy import delete, func, insert, select
+from sqlalchemy import delete, insert
 from sqlalchemy.orm import Session
 
 from tailscope.aircraft.importer.archive import get_release_date, open_archive, read_records
 from tailscope.aircraft.importer.download import download_archive
+from tailscope.aircraft.importer.fleets import FleetIndex
 from tailscope.aircraft.importer.identification import UNKNOWN_MODEL
 from tailscope.aircraft.importer.layouts import ENGINE_LAYOUT, MODEL_LAYOUT, FileLayout
 from tailscope.aircraft.importer.model_rows import (
@@ -21,10 +23,10 @@ from tailscope.aircraft.importer.model_rows import (
     build_engine_rows,
     build_model_rows,
 )
-from tailscope.aircraft.importer.records import ModelRecord, RegistryRecords
+from tailscope.aircraft.importer.records import RegistryRecords
 from tailscope.aircraft.importer.registration_rows import (
-    BATCH_SIZE,
-    RegistrationWriter,
+    RegistrationConverter,
+    insert_registrations,
     merge_records,
 )
 from tailscope.aircraft.models import AircraftModel, Engine, ModelCode, Registration
@@ -33,6 +35,7 @@ from tailscope.datasets.importing import DataImportError
 from tailscope.datasets.service import record_import
 from tailscope.settings import Settings
 
+BATCH_SIZE = 500
 # In a complete archive, fewer than 0.01% of the records have a code that is not defined.
 MAX_UNKNOWN_CODE_SHARE = 0.001
 
@@ -58,25 +61,33 @@ def replace_registry(session: Session, records: RegistryRecords) -> int:
 
     engine_rows = {row["code"]: row for row in build_engine_rows(records.engines)}
     insert_rows(session, Engine, engine_rows.values())
-    # Most of the 94,000 records' values repeat, so interning them halves their memory.
-    models = {
-        record.code: ModelRecord(record.code, record.make, *map(sys.intern, record[2:]))
-        for record in records.models
-    }
 
-    writer = RegistrationWriter(models, engine_rows)
-    writer.insert_records(session, merge_records(records.deregistered, records.current))
-    variant_counts = writer.count_variants()
-    for layout, unknown_count in (
-        (MODEL_LAYOUT, variant_counts[UNKNOWN_MODEL.variant]),
-        (ENGINE_LAYOUT, writer.unknown_engine_count),
-    ):
-        validate_code_coverage(layout, unknown_count, record_count=variant_counts.total())
+    fleet_index = FleetIndex(records.models)
+    converter = RegistrationConverter(fleet_index, engine_rows)
+    registrations = merge_records(records.current, records.deregistered)
+    insert_registrations(session, map(converter.convert_record, registrations))
 
-    insert_rows(session, ModelCode, build_code_rows(session, models))
-    models.clear()  # Frees 30 MB for the next step.
-    insert_rows(session, AircraftModel, build_model_rows(session, variant_counts))
-    return session.scalar(select(func.sum(AircraftModel.registration_count))) or 0
+    fleets = fleet_index.list_fleets()
+    record_count = sum(fleet.record_count for fleet in fleets)
+    unknown_model_count = sum(
+        fleet.record_count for fleet in fleets if fleet.variant == UNKNOWN_MODEL.variant
+    )
+    validate_code_coverage(MODEL_LAYOUT, unknown_model_count, record_count=record_count)
+    validate_code_coverage(ENGINE_LAYOUT, converter.unknown_engine_count, record_count=record_count)
+
+    insert_rows(session, ModelCode, build_code_rows(fleet_index))
+    insert_rows(session, AircraftModel, build_model_rows(fleets))
+    return sum(fleet.registration_count for fleet in fleets)
+
+
+@contextmanager
+def pause_garbage_collection() -> Iterator[None]:
+    """An import makes millions of tuples and few cycles, so collections only cost it a second."""
+    gc.disable()
+    try:
+        yield
+    finally:
+        gc.enable()
 
 
 def import_registry(
@@ -92,7 +103,7 @@ def import_registry(
         if archive_path is None:
             archive_path = Path(download_directory) / "ReleasableAircraft.zip"
             download_archive(settings, archive_path, progress)
-        with open_archive(archive_path) as archive:
+        with open_archive(archive_path) as archive, pause_garbage_collection():
             source_date = get_release_date(archive)
             records = read_records(archive, progress, min_row_count=settings.registry_min_row_count)
             row_count = replace_registry(session, records)

@@ -31,7 +31,7 @@ def get_trade_name(registry_make: str) -> str:
     return remove_rebuilder(registry_make).rpartition(" DBA ")[2]
 
 
-@lru_cache(maxsize=1024)
+@lru_cache(maxsize=2048)
 def find_listed_make(registry_make: str, *, is_manufacturer: bool = False) -> str | None:
     """Return the make in makes.toml with the longest spelling that starts `registry_make`.
 
@@ -51,11 +51,13 @@ def find_listed_make(registry_make: str, *, is_manufacturer: bool = False) -> st
     return None
 
 
+@lru_cache(maxsize=2048)
 def is_company(registry_make: str) -> bool:
     name = remove_rebuilder(registry_make)
     return not COMPANY_WORDS.isdisjoint(split_words(name)) or bool(LEGAL_FORM_PATTERN.search(name))
 
 
+@lru_cache(maxsize=2048)
 def is_personal_name(registry_make: str) -> bool:
     name = get_trade_name(registry_make).replace(".", "")
     if is_company(name):
@@ -71,6 +73,7 @@ def get_public_spelling(registry_make: str) -> str:
     return (find_listed_make(name, is_manufacturer=True) or name).upper()
 
 
+@lru_cache(maxsize=2048)
 def format_company_name(registry_make: str) -> str:
     """Drop the legal form: "ANGEL AIRCRAFT CORP" gives "Angel Aircraft"."""
     name = get_trade_name(registry_make).replace(".", "").replace("(", " ")

@@ -4,7 +4,6 @@ import re
 from functools import lru_cache
 from typing import NamedTuple
 
-from tailscope.aircraft.identifiers import split_words
 from tailscope.aircraft.naming.casing import format_name
 from tailscope.aircraft.naming.data_files import read_data_file
 from tailscope.aircraft.naming.makes import find_listed_make, format_company_name, is_company
@@ -13,7 +12,7 @@ HOMEBUILT_MAKE = "Homebuilt"
 # For an aircraft that is not amateur-built, but whose maker may be an individual.
 UNLISTED_MAKE = "Unlisted make"
 UNNAMED_MODEL = "aircraft"
-MIN_NAME_WORD_LENGTH = 3
+NAME_WORD_PATTERN = re.compile(r"[A-Z0-9]{3,}")
 # A military or marketing designation, which the column's width can cut short: "95-B55 (T42A)".
 PARENTHESIS_PATTERN = re.compile(r"(?<=.)\(.{3,}?(\)|$)")
 
@@ -29,14 +28,15 @@ class NameRule(NamedTuple):
     model_template: str
 
     def expand_match(self, match: re.Match[str]) -> ModelName:
-        return ModelName(self.make, format_name(match.expand(self.model_template)))
+        model = self.model_template.format(match[0], *match.groups(""))
+        return ModelName(self.make, format_name(model))
 
 
 def load_merge_rules() -> dict[str, list[NameRule]]:
     rules_by_make: dict[str, list[NameRule]] = {}
     for make, entries in read_data_file("merges.toml").items():
         for entry in entries:
-            rule = NameRule(re.compile(entry["match"]), make, entry.get("model", r"\g<0>"))
+            rule = NameRule(re.compile(entry["match"]), make, entry.get("model", "{0}"))
             for source_make in [make, *entry.get("from", [])]:
                 rules_by_make.setdefault(source_make, []).append(rule)
     return rules_by_make
@@ -76,7 +76,7 @@ def find_kit_model(text: str) -> ModelName | None:
 
 
 def list_name_words(builder: str) -> list[str]:
-    return [word for word in split_words(builder) if len(word) >= MIN_NAME_WORD_LENGTH]
+    return NAME_WORD_PATTERN.findall(builder.replace("'", ""))
 
 
 def name_homebuilt_model(
