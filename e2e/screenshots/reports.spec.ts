@@ -2,7 +2,7 @@ import { becomePaid, updateCredentials, updateStoreAccount } from '../support/ac
 import { buildReport, fillFields, openFirstOpenItem, submitReportForm } from '../support/reports';
 import { captureScreen, expect, failRequests, test } from '../support/test';
 
-/** Makes the stored report look older than the server's data: one item absent and one changed. */
+/** Makes the stored report look older than the server's data: an item absent, one changed, another engine. */
 async function backdateReport(page) {
   await page.evaluate(() => {
     const key = Object.keys(localStorage).find((name) => name.startsWith('reports/'));
@@ -10,6 +10,7 @@ async function backdateReport(page) {
     const { items } = record.value.sections[0];
     items.shift();
     items[0].directive.contentHash = 'earlier';
+    record.value.sections[1].listedFor = 'Lycoming O-320-E2D';
     localStorage.setItem(key, JSON.stringify(record));
   });
 }
@@ -62,7 +63,7 @@ test('report menu, selection and section @dense', async ({ page }) => {
   await captureScreen(page, 'report-section');
 });
 
-test('report with updates, offline, failed and lapsed', async ({ page, context }) => {
+test('report with updates, offline, failed and lapsed @dense', async ({ page, context }) => {
   await buildReport(page);
   await context.setOffline(true);
   await expect(page.getByText('will be checked when you reconnect')).toBeVisible();
@@ -104,4 +105,9 @@ test('adding one directive', async ({ page }) => {
   await page.getByRole('button', { name: 'Open', exact: true }).click();
   await expect(page.getByRole('button', { name: 'Export PDF' })).toBeVisible();
   await captureScreen(page, 'report-partial');
+  await page.getByRole('button', { name: 'Edit report details' }).click();
+  await fillFields(page, { 'Tail number': 'N172AB' });
+  await captureScreen(page, 'report-details-other-aircraft');
+  await submitReportForm(page);
+  await captureScreen(page, 'report-without-aircraft');
 });

@@ -6,7 +6,12 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import { RecordTooLargeError, type RecordList, type RecordStore } from './recordStore';
+import {
+  RecordTooLargeError,
+  type RecordList,
+  type RecordStore,
+  type RecordUpdater,
+} from './recordStore';
 
 // Device storage needs no network, and changes only through useUpdateRecord.
 const storageQueryOptions = { networkMode: 'always', staleTime: Infinity, retry: false } as const;
@@ -43,11 +48,7 @@ export function useRecordList<Value>(
   });
 }
 
-export type RecordUpdate<Value> = {
-  id: string;
-  /** Receives the stored value, or null if there is none. Returning null deletes the record. */
-  update: (storedValue: Value | null) => Value | null;
-};
+export type RecordUpdate<Value> = { id: string; update: RecordUpdater<Value> };
 
 function describeWriteFailure(error: Error): string {
   return error instanceof RecordTooLargeError
@@ -55,21 +56,17 @@ function describeWriteFailure(error: Error): string {
     : 'Couldn’t save to this device. Free up some space and try again.';
 }
 
-/** Updates to one store run in order, so that none is lost. A failed write shows a toast. */
+/** A failed write shows a toast. */
 export function useUpdateRecord<Value>(
   store: RecordStore<Value>,
-): UseMutationResult<Value | null, Error, RecordUpdate<Value>> {
+): UseMutationResult<void, Error, RecordUpdate<Value>> {
   const queryClient = useQueryClient();
   return useMutation({
-    scope: { id: store.name },
     meta: { failureMessage: describeWriteFailure },
+    // It returns nothing, because the mutation cache would retain a copy of the record per edit.
     mutationFn: async ({ id, update }: RecordUpdate<Value>) => {
-      const value = update(await store.getRecord(id));
-      await (value === null ? store.deleteRecord(id) : store.saveRecord(id, value));
-      return value;
-    },
-    onSuccess: (value, { id }) => {
-      queryClient.setQueryData(getRecordKey(store.name, id), value);
+      const value = await store.updateRecord(id, update);
+      queryClient.setQueryData<Value | null>(getRecordKey(store.name, id), value);
       void queryClient.invalidateQueries({ queryKey: getListKey(store.name) });
     },
   });

@@ -55,3 +55,22 @@ test('a value that Android could not read back is refused', async () => {
 
   await expect(store.saveRecord('a', { text: twoByteText })).rejects.toThrow(RecordTooLargeError);
 });
+
+test('concurrent updates are applied in order', async () => {
+  await Promise.all(
+    ['1', '2', '3'].map((digit) =>
+      store.updateRecord('a', (stored) => ({ text: (stored?.text ?? '') + digit })),
+    ),
+  );
+
+  expect(await store.getRecord('a')).toEqual({ text: '123' });
+});
+
+test('a failed update does not block the next one', async () => {
+  await Promise.allSettled([
+    store.updateRecord('a', () => ({ text: 5 })),
+    store.updateRecord('a', () => ({ text: 'second' })),
+  ]);
+
+  expect(await store.getRecord('a')).toEqual({ text: 'second' });
+});

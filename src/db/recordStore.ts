@@ -12,13 +12,19 @@ export type RecordList<Value> = {
   unreadableIds: string[];
 };
 
+/** Receives the stored value, or null if there is none. Returning null deletes the record. */
+export type RecordUpdater<Value> = (storedValue: Value | null) => Value | null;
+
 export type RecordStore<Value> = {
   name: string;
   /** Resolves to null if the record is absent, and rejects if it is unreadable. */
   getRecord: (id: string) => Promise<Value | null>;
   listRecords: () => Promise<RecordList<Value>>;
-  saveRecord: (id: string, value: Value) => Promise<void>;
+  /** Resolves to the value as stored, after any shrinking. */
+  saveRecord: (id: string, value: Value) => Promise<Value>;
   deleteRecord: (id: string) => Promise<void>;
+  /** Updates run in order, so that none is lost. */
+  updateRecord: (id: string, update: RecordUpdater<Value>) => Promise<Value | null>;
 };
 
 type RecordStoreOptions<Value> = {
@@ -26,6 +32,8 @@ type RecordStoreOptions<Value> = {
   /** Written with each record. A release that raises it must also convert the earlier versions. */
   schemaVersion: number;
   schema: z.ZodType<Value>;
+  /** Removes dispensable data from a value that is `excessBytes` over the limit. */
+  shrinkValue?: (value: Value, excessBytes: number) => Value;
 };
 
 /** Stores each record under its own key, so that one unreadable record does not affect another. */
@@ -33,6 +41,7 @@ export function createRecordStore<Value>({
   name,
   schemaVersion,
   schema,
+  shrinkValue,
 }: RecordStoreOptions<Value>): RecordStore<Value> {
   const keyPrefix = `${name}/`;
   const envelopeSchema = z.object({ schemaVersion: z.literal(schemaVersion), value: schema });
@@ -56,21 +65,43 @@ export function createRecordStore<Value>({
     };
   }
 
-  return {
-    name,
-    getRecord,
-    listRecords,
-    saveRecord: async (id, value) => {
-      // Validating first keeps a faulty write from replacing a readable record.
-      const json = JSON.stringify(envelopeSchema.parse({ schemaVersion, value }));
-      const byteCount = new TextEncoder().encode(json).length;
-      if (byteCount > MAX_RECORD_BYTES) {
-        throw new RecordTooLargeError(
-          `${keyPrefix}${id} has ${byteCount} bytes; the limit is ${MAX_RECORD_BYTES}`,
-        );
-      }
-      await AsyncStorage.setItem(keyPrefix + id, json);
-    },
-    deleteRecord: (id) => AsyncStorage.removeItem(keyPrefix + id),
-  };
+  function serializeRecord(value: Value): { value: Value; json: string; excessBytes: number } {
+    // Validating first keeps a faulty write from replacing a readable record.
+    const json = JSON.stringify(envelopeSchema.parse({ schemaVersion, value }));
+    return { value, json, excessBytes: new TextEncoder().encode(json).length - MAX_RECORD_BYTES };
+  }
+
+  async function saveRecord(id: string, value: Value): Promise<Value> {
+    let record = serializeRecord(value);
+    if (record.excessBytes > 0 && shrinkValue) {
+      record = serializeRecord(shrinkValue(value, record.excessBytes));
+    }
+    if (record.excessBytes > 0) {
+      throw new RecordTooLargeError(
+        `${keyPrefix}${id} is ${record.excessBytes} bytes over the limit of ${MAX_RECORD_BYTES}`,
+      );
+    }
+    await AsyncStorage.setItem(keyPrefix + id, record.json);
+    return record.value;
+  }
+
+  function deleteRecord(id: string): Promise<void> {
+    return AsyncStorage.removeItem(keyPrefix + id);
+  }
+
+  // A TanStack mutation scope would hold a queued write while the app is in the background.
+  let updateQueue: Promise<unknown> = Promise.resolve();
+
+  function updateRecord(id: string, update: RecordUpdater<Value>): Promise<Value | null> {
+    const result = updateQueue.then(async () => {
+      const value = update(await getRecord(id));
+      await (value === null ? deleteRecord(id) : saveRecord(id, value));
+      return value;
+    });
+    // The caller handles a failure. The next update runs either way.
+    updateQueue = result.catch(() => null);
+    return result;
+  }
+
+  return { name, getRecord, listRecords, saveRecord, deleteRecord, updateRecord };
 }

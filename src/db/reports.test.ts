@@ -1,6 +1,6 @@
-import { listItems } from '@/core/reports/sections';
-import { addApplicability } from '@/core/reports/updates';
-import { addDirective } from '@/core/reports/editing';
+import { TRUNCATION_NOTICE } from '@/core/reports/applicability';
+import { addDirective, findItemKeys, updateCompliance } from '@/core/reports/editing';
+import { listItems, mapItems } from '@/core/reports/sections';
 import { buildDirectiveDetail } from '@test/fixtures/directives';
 import { buildNumberedDirectives, buildReport } from '@test/fixtures/reports';
 
@@ -11,17 +11,40 @@ async function saveAndReopen(report) {
   return reportStore.getRecord(report.id);
 }
 
-test('500 items with long applicability texts fit in one record', async () => {
-  const directives = buildNumberedDirectives(500);
-  const items = directives.items.map((directive) => ({
-    directive,
-    applicability: 'Serial numbers 1–99. '.repeat(1000),
+const LONG_TEXT = 'Serial numbers 1–99. '.repeat(1000);
+
+function buildLargeReport(getApplicability) {
+  return mapItems(buildReport({ directives: buildNumberedDirectives(500) }), (item) => ({
+    ...item,
+    applicability: getApplicability(item.directive),
   }));
+}
 
-  const report = await saveAndReopen(addApplicability(buildReport({ directives }), { items }));
+test('500 long applicability texts are shortened to fit in one record', async () => {
+  const report = await saveAndReopen(buildLargeReport(() => LONG_TEXT));
 
-  expect(listItems(report).filter(({ applicability }) => applicability.length > 1500)).toHaveLength(
-    500,
+  expect(listItems(report).map(({ applicability }) => applicability)).toEqual(
+    Array(500).fill(LONG_TEXT.slice(0, LONG_TEXT.length / 8) + TRUNCATION_NOTICE),
+  );
+});
+
+test('a long applicability text stays whole while the record has room', async () => {
+  const report = await saveAndReopen(
+    buildLargeReport(({ number }) => (number === '2020-01-1' ? LONG_TEXT : 'All serial numbers.')),
+  );
+
+  expect(listItems(report)[0].applicability).toBe(LONG_TEXT);
+});
+
+test('compliance records take priority over applicability texts', async () => {
+  const report = await saveAndReopen(buildLargeReport(() => LONG_TEXT));
+  const keys = findItemKeys(report, () => true);
+  const method = 'x'.repeat(1000);
+
+  const editedReport = await saveAndReopen(updateCompliance(report, keys, { method }));
+
+  expect(listItems(editedReport).map(({ compliance }) => compliance.method)).toEqual(
+    Array(500).fill(method),
   );
 });
 

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 
+import { shortenApplicability } from '@/core/reports/applicability';
 import { reportSchema, type DirectiveReport } from '@/core/reports/schema';
 
 import { useRecordList, useUpdateRecord } from './recordHooks';
@@ -10,6 +11,7 @@ export const reportStore = createRecordStore({
   name: 'reports',
   schemaVersion: 1,
   schema: reportSchema,
+  shrinkValue: shortenApplicability,
 });
 
 /** The last edited report is first. */

@@ -2,6 +2,7 @@ import { buildCompliedReport } from '@test/fixtures/reports';
 
 import {
   countItemStates,
+  describeCompliance,
   formatHours,
   getItemState,
   needsTotalTime,
@@ -32,6 +33,12 @@ test('an overdue item is counted once', () => {
     open: 2,
     overdue: 1,
   });
+});
+
+test('a complied recurring item without a due time says so', () => {
+  const record = { ...openRecord, status: 'complied', recurrence: 'recurring' };
+
+  expect(describeCompliance(record, reference)).toBe('Next due not set');
 });
 
 test('due hours need a total time', () => {

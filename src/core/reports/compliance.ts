@@ -55,12 +55,28 @@ export function describeNextDue({ nextDueHr, nextDueDate }: ComplianceRecord): s
   return limits.join(' or ') + (limits.length > 1 ? ', whichever comes first' : '');
 }
 
+/** Such a record can never become overdue. */
+function isNextDueMissing({
+  status,
+  recurrence,
+  nextDueHr,
+  nextDueDate,
+}: ComplianceRecord): boolean {
+  return (
+    status === 'complied' &&
+    recurrence === 'recurring' &&
+    nextDueHr === null &&
+    nextDueDate === null
+  );
+}
+
 /** One line for a list row. Empty if nothing is recorded. */
 export function describeCompliance(record: ComplianceRecord, reference: DueReference): string {
   if (record.status === 'not_applicable') return record.reason;
   const nextDue = describeNextDue(record);
   const summary = joinFacts(
     record.date && formatDate(record.date),
+    isNextDueMissing(record) && 'Next due not set',
     nextDue ? `Next due ${nextDue}` : record.method,
   );
   return describePassedLimit(record, reference) ?? summary;

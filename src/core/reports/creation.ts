@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import type { DirectiveReport, ReportSection } from './schema';
-import { addItems, addSection, getProductName } from './sections';
+import { addSection, addUnremovedItems, getProductName, mapSections } from './sections';
 import { formatAircraftName } from '../aircraft/format';
 import type { AircraftDirectives, DatasetStatus } from '../api/generated';
 import {
@@ -11,10 +11,14 @@ import {
   type Product,
 } from '../research/products';
 
-const YEAR_PATTERN = /\b20\d\d\b(?![-/])/;
+const YEAR_PATTERN = /\b20\d\d\b(?![-/])/g;
 
 function createIdentity(now: Date): Pick<DirectiveReport, 'id' | 'createdAt' | 'updatedAt'> {
   return { id: randomUUID(), createdAt: now.toISOString(), updatedAt: now.toISOString() };
+}
+
+function createSections(products: readonly Product[]): ReportSection[] {
+  return products.reduce(addSection, []).map((section) => ({ ...section, isRequired: true }));
 }
 
 export function createEmptyReport(dataset: DatasetStatus, now: Date): DirectiveReport {
@@ -25,8 +29,9 @@ export function createEmptyReport(dataset: DatasetStatus, now: Date): DirectiveR
     notes: '',
     totalTimeHr: null,
     aircraft: null,
+    baselineIds: null,
     dataset,
-    sections: PRODUCTS.reduce(addSection, []),
+    sections: createSections(PRODUCTS),
   };
 }
 
@@ -37,59 +42,73 @@ function countInstalled(directives: AircraftDirectives, product: Product): numbe
   return Math.max(1, directives.aircraft.engineCount ?? 1);
 }
 
-/** A report with the aircraft's header and sections, and no items. */
+/** A report for single directives: it has the aircraft's header and sections, and no items. */
 export function createAircraftOutline(directives: AircraftDirectives, now: Date): DirectiveReport {
-  const { tailNumber, make, model, serialNumber } = directives.aircraft;
-  const sections = PRODUCTS.flatMap((product) =>
+  const { id, tailNumber, make, model, serialNumber } = directives.aircraft;
+  const products = PRODUCTS.flatMap((product) =>
     Array<Product>(countInstalled(directives, product)).fill(product),
-  )
-    .reduce(addSection, [])
-    .map((section) =>
+  );
+  return {
+    ...createEmptyReport(directives.dataset, now),
+    tailNumber,
+    aircraft: { id, serialNumber },
+    baselineIds: directives.items.map((item) => item.id),
+    sections: createSections(products).map((section) =>
       section.product === 'airframe'
         ? { ...section, make, model, serialNumber: serialNumber ?? '' }
         : section,
-    );
-  return { ...createEmptyReport(directives.dataset, now), tailNumber, sections };
+    ),
+  };
 }
 
 /** Adds the aircraft's directives for the section's product, except those that the user removed. */
 export function addResearch(section: ReportSection, directives: AircraftDirectives): ReportSection {
   const { product } = section;
-  const removedIds = new Set(section.removedDirectives.map(({ id }) => id));
-  const filledSection = addItems(
-    section,
-    listProductItems(directives, product).filter(({ id }) => !removedIds.has(id)),
-  );
-  if (!isProductResearched(directives, product)) return filledSection;
+  const { name, source, closestModels, isLocked } = directives[product];
+  if (isLocked) return section;
 
-  const listedFor = directives[product].name ?? formatAircraftName(directives.aircraft);
+  // The model's most common engine may not be the installed one.
+  const isIdentified = isProductResearched(directives, product) && source !== 'typical';
+  const listedFor = isIdentified ? (name ?? formatAircraftName(directives.aircraft)) : null;
   const isNamedByUser = getProductName(section) !== (section.listedFor ?? '');
   const takesListedName = (product === 'engine' || product === 'propeller') && !isNamedByUser;
-  return { ...filledSection, listedFor, ...(takesListedName && { make: '', model: listedFor }) };
+  return {
+    ...addUnremovedItems(section, listProductItems(directives, product)),
+    listedFor,
+    isApproximate: closestModels.length > 0,
+    ...(takesListedName && { make: '', model: listedFor ?? '' }),
+  };
 }
 
 export function createAircraftReport(directives: AircraftDirectives, now: Date): DirectiveReport {
-  const outline = createAircraftOutline(directives, now);
-  const { id, serialNumber } = directives.aircraft;
-  return {
-    ...outline,
-    aircraft: { id, serialNumber },
-    sections: outline.sections.map((section) => addResearch(section, directives)),
-  };
+  return mapSections({ ...createAircraftOutline(directives, now), baselineIds: null }, (section) =>
+    addResearch(section, directives),
+  );
 }
 
-/** Keeps every compliance record. Clears the total time, since an old one would hide overdue items. */
+/** Advances the year of the inspection. A year far from the report's, as in "Falcon 2000", stays. */
+function getDuplicateTitle({ title, createdAt }: DirectiveReport, now: Date): string {
+  const createdYear = new Date(createdAt).getFullYear();
+  const nextTitle = title.replace(YEAR_PATTERN, (year) =>
+    Math.abs(Number(year) - createdYear) > 1
+      ? year
+      : String(Math.max(Number(year) + 1, now.getFullYear())),
+  );
+  return nextTitle === title ? `${title} (copy)` : nextTitle;
+}
+
+/**
+ * Keeps every compliance record. Clears the times, since an old total time would hide overdue items,
+ * and the user's own research, which does not cover the directives issued since.
+ */
 export function duplicateReport(report: DirectiveReport, now: Date): DirectiveReport {
-  const title = YEAR_PATTERN.test(report.title)
-    ? report.title.replace(YEAR_PATTERN, (year) =>
-        String(Math.max(Number(year) + 1, now.getFullYear())),
-      )
-    : `${report.title} (copy)`;
-  return {
-    ...report,
-    ...createIdentity(now),
-    title,
-    totalTimeHr: null,
-    sections: report.sections.map((section) => ({ ...section, timeHr: null })),
-  };
+  const title = getDuplicateTitle(report, now);
+  return mapSections(
+    { ...report, ...createIdentity(now), title, totalTimeHr: null },
+    (section) => ({
+      ...section,
+      timeHr: null,
+      isResearchedByUser: false,
+    }),
+  );
 }

@@ -50,11 +50,29 @@ test('a partial report names the sections that are not researched', () => {
   );
 });
 
+test('the signature block names the aircraft and the unresearched sections', () => {
+  expect(renderText(buildReport())).toMatch(
+    /N12345 · FAA data of Aug 30, 2026 When printed: .* Not researched: Propeller, Appliances Signature/,
+  );
+});
+
 test('sample data is marked', () => {
   expect(renderText(buildReport({ dataset: { ...directivesDataset, state: 'sample' } }))).toContain(
     'Sample directives',
   );
 });
+
+test.each([
+  ['2027-01-02', false],
+  ['2027-01-01', true],
+])(
+  'data of %s that was current when saved is marked as out of date: %s',
+  (sourceDate, expected) => {
+    const report = buildReport({ dataset: { ...directivesDataset, state: 'current', sourceDate } });
+
+    expect(renderText(report).includes('Directive data is out of date')).toBe(expected);
+  },
+);
 
 test('user text adds no markup', () => {
   const texts = fc.string({

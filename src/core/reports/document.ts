@@ -1,13 +1,17 @@
 import { describeDataset, getDatasetWarning } from '../datasets';
 import { APP_DISCLAIMER, DIRECTIVE_DISCLAIMER } from '../disclaimer';
-import { formatDate } from '../format';
+import { formatDate, joinFacts } from '../format';
 import { countItemStates, formatHours, needsTotalTime } from './compliance';
+import { getReportDataset } from './dataset';
 import { documentStyle } from './documentStyle';
 import { renderSection } from './documentTable';
 import { html, type Markup } from './markup';
 import type { DirectiveReport } from './schema';
-import { describeUnresearchedSections, getAirframe, getProductName } from './sections';
+import { describeUnresearchedSections, getAirframe, getProductName, listItems } from './sections';
+import type { ReportUpdates } from './updates';
 import type { PdfDocument } from '../services/pdf';
+
+type Warning = { title: string; message: string };
 
 const SIGNATURE_LABELS = ['Signature', 'Printed name', 'Certificate type and number', 'Date'];
 const MAX_FILE_TITLE_LENGTH = 60;
@@ -37,10 +41,24 @@ function renderHeader(report: DirectiveReport, today: string): Markup {
   </header>`;
 }
 
-function listWarnings(report: DirectiveReport): { title: string; message: string }[] {
+function listUpdateWarnings(report: DirectiveReport, updates: ReportUpdates): Warning[] {
+  const joinNumbers = (directives: { number: string }[]): string =>
+    [...new Set(directives.map(({ number }) => number))].join(', ');
+  const missingDirectives = listItems(report)
+    .map(({ directive }) => directive)
+    .filter(({ id }) => updates.missingIds.includes(id));
+  return [
+    { title: 'New directives not in this report', message: joinNumbers(updates.added) },
+    { title: 'Updated since saved', message: joinNumbers(updates.changed) },
+    { title: 'Equipment changed since saved', message: updates.equipmentChanges.join(' ') },
+    { title: 'Not in current data', message: joinNumbers(missingDirectives) },
+  ].filter(({ message }) => message !== '');
+}
+
+function listWarnings(report: DirectiveReport, today: string): Warning[] {
   const unresearchedText = describeUnresearchedSections(report);
   return [
-    getDatasetWarning(report.dataset),
+    getDatasetWarning(getReportDataset(report, today)),
     unresearchedText
       ? {
           title: 'Partial report',
@@ -53,11 +71,14 @@ function listWarnings(report: DirectiveReport): { title: string; message: string
   ].filter((warning) => warning !== null);
 }
 
+/** It can fall on a page of its own, so it repeats what is being signed. */
 function renderFooter(report: DirectiveReport, today: string): Markup {
   const counts = countItemStates(report, today);
   const summary = `${counts.complied} complied, ${counts.not_applicable} not applicable, ${counts.open} open, ${counts.overdue} overdue.`;
   return html`<footer>
-    <p><b>When printed:</b> ${summary}</p>
+    <p><b>${joinFacts(report.title, report.tailNumber, describeDataset(report.dataset))}</b></p>
+    <p>When printed: ${summary}</p>
+    <p class="alert">${describeUnresearchedSections(report)}</p>
     <div class="signatures">
       ${SIGNATURE_LABELS.map((label) => html`<div class="label">${label}</div>`)}
     </div>
@@ -76,7 +97,16 @@ function getFileName({ tailNumber, title }: DirectiveReport, today: string): str
   return `${[tailNumber, ...words.filter((word) => word !== tailNumber), today].filter(Boolean).join('-')}.pdf`;
 }
 
-export function createReportDocument(report: DirectiveReport, today: string): PdfDocument {
+/** `updates` is the result of the check against the server, if one has finished. */
+export function createReportDocument(
+  report: DirectiveReport,
+  today: string,
+  updates?: ReportUpdates,
+): PdfDocument {
+  const warnings = [
+    ...listWarnings(report, today),
+    ...(updates ? listUpdateWarnings(report, updates) : []),
+  ];
   const reference = { today, totalTimeHr: report.totalTimeHr };
   const markup = html`<!doctype html>
     <html lang="en">
@@ -87,7 +117,7 @@ export function createReportDocument(report: DirectiveReport, today: string): Pd
       </head>
       <body>
         ${renderHeader(report, today)}
-        ${listWarnings(report).map(({ title, message }) => html`<p class="warning"><b>${title}.</b> ${message}</p>`)}
+        ${warnings.map(({ title, message }) => html`<p class="warning"><b>${title}.</b> ${message}</p>`)}
         ${report.sections.map((section) => renderSection(report, section, reference))}
         ${
           report.notes &&

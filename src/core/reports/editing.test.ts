@@ -7,7 +7,15 @@ import {
   SEAT_RAILS_KEYS,
 } from '@test/fixtures/reports';
 
-import { addDirective, findItemKeys, moveItems, removeItems, updateDetails } from './editing';
+import {
+  addDirective,
+  countOverwrittenRecords,
+  findItemKeys,
+  moveItems,
+  removeItems,
+  updateDetails,
+  updateSection,
+} from './editing';
 import { describeResearch, isResearched } from './sections';
 
 const propellerDirective = buildDirectiveSummary({ number: '2009-22-03', kind: 'propeller' });
@@ -56,4 +64,25 @@ test('under another aircraft’s tail number no section is researched', () => {
   const report = updateDetails(buildReport(), { tailNumber: 'N172AB' }, false);
 
   expect(report.sections.filter(isResearched)).toEqual([]);
+});
+
+test.each([
+  ['17270569', 'out_of_range'],
+  ['17268000', 'unknown'],
+])('with the airframe serial %s, an out-of-range label becomes %s', (serialNumber, expected) => {
+  const [airframe] = updateSection(buildReport(), 'airframe-1', { serialNumber }).sections;
+
+  expect(airframe.items.map(({ serialMatch }) => serialMatch)).toEqual(['all_serials', expected]);
+});
+
+test.each([
+  [{ status: 'complied', aircraftTimeHr: 4205 }, 0],
+  [{ status: 'complied', recurrence: 'one_time' }, 1],
+  [{ status: 'open' }, 1],
+  [{ status: 'not_applicable', reason: 'Part not installed' }, 1],
+])('applying %j to all items overwrites %d records', (changes, expected) => {
+  const report = buildCompliedReport({ nextDueHr: 4305 });
+  const keys = findItemKeys(report, () => true);
+
+  expect(countOverwrittenRecords(report, keys, changes)).toBe(expected);
 });

@@ -1,6 +1,6 @@
-import { normalizeRecord } from './compliance';
+import { normalizeRecord, openRecord } from './compliance';
 import type { ComplianceRecord, DirectiveReport, ReportItem, ReportSection } from './schema';
-import { addItems, addSection, type ListedDirective } from './sections';
+import { addItems, addSection, mapItems, mapSections, type ListedDirective } from './sections';
 
 /** The values of getItemKey for the items that an edit applies to. */
 export type ItemKeys = ReadonlySet<string>;
@@ -10,13 +10,6 @@ export type ReportDetails = Pick<DirectiveReport, 'title' | 'tailNumber' | 'note
 /** Includes the section, because each engine of a twin has its own item for one directive. */
 export function getItemKey(sectionId: string, directiveId: string): string {
   return `${sectionId}/${directiveId}`;
-}
-
-function mapSections(
-  report: DirectiveReport,
-  mapSection: (section: ReportSection) => ReportSection,
-): DirectiveReport {
-  return { ...report, sections: report.sections.map(mapSection) };
 }
 
 function isSelected(keys: ItemKeys, section: ReportSection, item: ReportItem): boolean {
@@ -50,13 +43,25 @@ export function updateDetails(
   }));
 }
 
+/** A serial range was compared with the registry's serial number, and says nothing about another. */
+export function invalidateSerialMatches(report: DirectiveReport): DirectiveReport {
+  return mapItems(report, (item, { serialNumber }) => {
+    const dependsOnSerial = item.serialMatch === 'in_range' || item.serialMatch === 'out_of_range';
+    return dependsOnSerial && serialNumber !== report.aircraft?.serialNumber
+      ? { ...item, serialMatch: 'unknown' }
+      : item;
+  });
+}
+
 export function updateSection(
   report: DirectiveReport,
   sectionId: string,
   changes: Partial<ReportSection>,
 ): DirectiveReport {
-  return mapSections(report, (section) =>
-    section.id === sectionId ? { ...section, ...changes } : section,
+  return invalidateSerialMatches(
+    mapSections(report, (section) =>
+      section.id === sectionId ? { ...section, ...changes } : section,
+    ),
   );
 }
 
@@ -66,8 +71,10 @@ export function addDirective(report: DirectiveReport, directive: ListedDirective
     directive.product ?? (directive.kind === 'aircraft' ? 'airframe' : directive.kind);
   const hasSection = report.sections.some((section) => section.product === product);
   const sections = hasSection ? report.sections : addSection(report.sections, product);
-  return mapSections({ ...report, sections }, (section) =>
-    section.product === product ? addItems(section, [directive]) : section,
+  return invalidateSerialMatches(
+    mapSections({ ...report, sections }, (section) =>
+      section.product === product ? addItems(section, [directive]) : section,
+    ),
   );
 }
 
@@ -76,14 +83,28 @@ export function updateCompliance(
   keys: ItemKeys,
   changes: Partial<ComplianceRecord>,
 ): DirectiveReport {
-  return mapSections(report, (section) => ({
-    ...section,
-    items: section.items.map((item) =>
-      isSelected(keys, section, item)
-        ? { ...item, compliance: normalizeRecord({ ...item.compliance, ...changes }) }
-        : item,
-    ),
-  }));
+  return mapItems(report, (item, section) =>
+    isSelected(keys, section, item)
+      ? { ...item, compliance: normalizeRecord({ ...item.compliance, ...changes }) }
+      : item,
+  );
+}
+
+/** Counts the records in which updateCompliance would replace or clear a value that the user set. */
+export function countOverwrittenRecords(
+  { sections }: DirectiveReport,
+  keys: ItemKeys,
+  changes: Partial<ComplianceRecord>,
+): number {
+  const fieldNames = Object.keys(openRecord) as (keyof ComplianceRecord)[];
+  return sections
+    .flatMap((section) => section.items.filter((item) => isSelected(keys, section, item)))
+    .filter(({ compliance: record }) => {
+      const nextRecord = normalizeRecord({ ...record, ...changes });
+      return fieldNames.some(
+        (name) => record[name] !== openRecord[name] && record[name] !== nextRecord[name],
+      );
+    }).length;
 }
 
 export function removeItems(report: DirectiveReport, keys: ItemKeys): DirectiveReport {

@@ -49,7 +49,11 @@ const sectionSchema = z.object({
   timeHr: z.number().nullable(),
   /** The product or equipment whose whole directive list the app added. Null if it added none. */
   listedFor: z.string().nullable(),
+  /** No directive names the product, so the list is that of the closest models. */
+  isApproximate: z.boolean(),
   isResearchedByUser: z.boolean(),
+  /** The report was created with this section, so it cannot be removed. */
+  isRequired: z.boolean(),
   items: z.array(itemSchema),
   /** Named in the PDF, so that a shortened list does not look complete. */
   removedDirectives: z.array(z.object({ id: z.string(), number: z.string() })),
@@ -63,6 +67,11 @@ export const reportSchema = z.object({
   totalTimeHr: z.number().nullable(),
   /** The aircraft that is checked for new directives. */
   aircraft: z.object({ id: z.string(), serialNumber: z.string().nullable() }).nullable(),
+  /**
+   * For a report of single directives, the ids in the aircraft's list at its creation, which are not
+   * offered as new. Null if the report holds the whole list.
+   */
+  baselineIds: z.array(z.string()).nullable(),
   dataset: z.object({
     name: z.enum(['registry', 'directives']),
     state: z.enum(['not_loaded', 'sample', 'outdated', 'current']),

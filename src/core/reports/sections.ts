@@ -2,19 +2,13 @@ import type { DirectiveSummary } from '../api/generated';
 import { formatCount, formatDate, joinFacts } from '../format';
 import { formatHours, openRecord } from './compliance';
 import type { DirectiveReport, ReportItem, ReportSection } from './schema';
+import { segmentNames } from '../research/messages';
 import { PRODUCTS, type Product } from '../research/products';
 
 /** From an aircraft's list a directive also has its product and its serial label. */
 export type ListedDirective = DirectiveSummary & {
   product?: Product;
   serialMatch?: ReportItem['serialMatch'];
-};
-
-const productTitles: Record<Product, string> = {
-  airframe: 'Airframe',
-  engine: 'Engine',
-  propeller: 'Propeller',
-  appliance: 'Appliances',
 };
 
 export const NOT_RESEARCHED_LABEL = 'Not researched';
@@ -30,7 +24,9 @@ export function addSection(sections: ReportSection[], product: Product): ReportS
     serialNumber: '',
     timeHr: null,
     listedFor: null,
+    isApproximate: false,
     isResearchedByUser: false,
+    isRequired: false,
     items: [],
     removedDirectives: [],
   };
@@ -58,6 +54,35 @@ export function addItems(section: ReportSection, directives: ListedDirective[]):
   };
 }
 
+/** Like addItems, but skips the directives that the user removed from `section`. */
+export function addUnremovedItems(
+  section: ReportSection,
+  directives: ListedDirective[],
+): ReportSection {
+  const removedIds = new Set(section.removedDirectives.map(({ id }) => id));
+  return addItems(
+    section,
+    directives.filter(({ id }) => !removedIds.has(id)),
+  );
+}
+
+export function mapSections(
+  report: DirectiveReport,
+  mapSection: (section: ReportSection) => ReportSection,
+): DirectiveReport {
+  return { ...report, sections: report.sections.map(mapSection) };
+}
+
+export function mapItems(
+  report: DirectiveReport,
+  mapItem: (item: ReportItem, section: ReportSection) => ReportItem,
+): DirectiveReport {
+  return mapSections(report, (section) => ({
+    ...section,
+    items: section.items.map((item) => mapItem(item, section)),
+  }));
+}
+
 export function listItems({ sections }: DirectiveReport): ReportItem[] {
   return sections.flatMap(({ items }) => items);
 }
@@ -72,10 +97,10 @@ export function isResearched({ listedFor, isResearchedByUser }: ReportSection): 
   return listedFor !== null || isResearchedByUser;
 }
 
-/** Only the last of several engines or propellers is removable, which keeps section ids unique. */
+/** Only the last section of a product is removable, which keeps section ids unique. */
 export function isRemovable({ sections }: DirectiveReport, section: ReportSection): boolean {
   const siblings = sections.filter(({ product }) => product === section.product);
-  return siblings.length > 1 && siblings.at(-1)?.id === section.id;
+  return !section.isRequired && siblings.at(-1)?.id === section.id;
 }
 
 /** "Engine", or "Engine 2" where there are several. */
@@ -87,8 +112,8 @@ export function getSectionTitle(
     .filter((section) => section.product === product)
     .map((section) => section.id);
   return siblingIds.length > 1
-    ? `${productTitles[product]} ${siblingIds.indexOf(id) + 1}`
-    : productTitles[product];
+    ? `${segmentNames[product]} ${siblingIds.indexOf(id) + 1}`
+    : segmentNames[product];
 }
 
 /** "Not researched: Propeller, Appliances", or null if every section is researched. */
@@ -117,23 +142,22 @@ export function describeProduct(section: ReportSection): string {
 }
 
 /** Says how complete the section's list is. It never says that no directives apply. */
-export function describeResearch({
-  listedFor,
-  isResearchedByUser,
-  items,
-  removedDirectives,
-}: ReportSection): string {
+export function describeResearch(section: ReportSection): string {
+  const { listedFor, items, removedDirectives } = section;
   if (listedFor === null) {
-    return isResearchedByUser
-      ? 'Researched by the preparer of this report.'
+    return section.isResearchedByUser
+      ? 'Researched by the preparer. Tailscope doesn’t check it for new directives.'
       : 'Directives may apply that aren’t listed here.';
   }
+  const source = section.isApproximate
+    ? `Listed for the closest models, as no directive names ${listedFor}`
+    : `Listed for ${listedFor}`;
   if (removedDirectives.length > 0) {
     const numbers = removedDirectives.map(({ number }) => number).join(', ');
-    return `Listed for ${listedFor}, with ${formatCount(removedDirectives.length, 'directive')} removed: ${numbers}.`;
+    return `${source}, with ${formatCount(removedDirectives.length, 'directive')} removed: ${numbers}.`;
   }
   return items.length > 0
-    ? `Listed for ${listedFor}.`
+    ? `${source}.`
     : `No match for ${listedFor}. Directives may apply under another name.`;
 }
 

@@ -1,12 +1,14 @@
 import { addResearch } from './creation';
-import type { DirectiveReport, ReportItem, ReportSection } from './schema';
-import { addItems, listItems } from './sections';
+import { invalidateSerialMatches } from './editing';
+import type { DirectiveReport, ReportSection } from './schema';
+import { addUnremovedItems, getSectionTitle, listItems, mapItems, mapSections } from './sections';
 import type {
   AircraftDirectives,
   DirectiveLookup,
   DirectiveLookupItem,
   DirectiveSummary,
 } from '../api/generated';
+import { listProductItems, PRODUCTS } from '../research/products';
 
 /** The server's present data for a report. `research` is null unless the aircraft's list loaded. */
 export type CurrentData = { lookup: DirectiveLookup; research: AircraftDirectives | null };
@@ -16,13 +18,11 @@ export type ReportUpdates = {
   changed: DirectiveSummary[];
   /** Successors, and directives newly listed for the aircraft. */
   added: DirectiveSummary[];
+  /** One sentence for each section whose list is for equipment that is no longer chosen. */
+  equipmentChanges: string[];
   /** Snapshots that the server's data no longer has, and that therefore cannot be checked. */
   missingIds: string[];
 };
-
-/** The share of a stored report that applicability texts may take, in characters. */
-const APPLICABILITY_BUDGET = 900_000;
-export const TRUNCATION_NOTICE = '… [Shortened. Open the directive for the rest.]';
 
 function indexLookup({ items }: DirectiveLookup): Map<string, DirectiveLookupItem> {
   return new Map(items.map((item) => [item.directive.id, item]));
@@ -42,35 +42,38 @@ export function addApplicability(
   lookup: DirectiveLookup,
 ): DirectiveReport {
   const currentById = indexLookup(lookup);
-  const maxLength = Math.floor(APPLICABILITY_BUDGET / listItems(report).length);
-
-  function fillItem(item: ReportItem): ReportItem {
+  return mapItems(report, (item) => {
     const current = currentById.get(item.directive.id);
-    if (!current?.applicability || current.directive.contentHash !== item.directive.contentHash)
-      return item;
-    const text = current.applicability;
-    return {
-      ...item,
-      applicability: text.length > maxLength ? text.slice(0, maxLength) + TRUNCATION_NOTICE : text,
-    };
-  }
-
-  return {
-    ...report,
-    sections: report.sections.map((section) => ({
-      ...section,
-      items: section.items.map(fillItem),
-    })),
-  };
+    return current?.applicability && current.directive.contentHash === item.directive.contentHash
+      ? { ...item, applicability: current.applicability }
+      : item;
+  });
 }
 
-function refreshSection(section: ReportSection, { lookup, research }: CurrentData): ReportSection {
+function addListedItems(
+  section: ReportSection,
+  research: AircraftDirectives | null,
+  baselineIds: DirectiveReport['baselineIds'],
+): ReportSection {
+  if (research === null) return section;
+  if (baselineIds === null) return addResearch(section, research);
+  return addUnremovedItems(
+    section,
+    listProductItems(research, section.product).filter(({ id }) => !baselineIds.includes(id)),
+  );
+}
+
+/** Appends new items after the existing ones. */
+function refreshSection(
+  { baselineIds }: DirectiveReport,
+  section: ReportSection,
+  { lookup, research }: CurrentData,
+): ReportSection {
   const currentById = indexLookup(lookup);
   const serialMatchById = new Map(research?.items.map(({ id, serialMatch }) => [id, serialMatch]));
-  const removedIds = new Set(section.removedDirectives.map(({ id }) => id));
-  const successors = section.items
-    .flatMap(({ directive }) => currentById.get(directive.id)?.successors ?? [])
-    .filter(({ id }) => !removedIds.has(id));
+  const successors = section.items.flatMap(
+    ({ directive }) => currentById.get(directive.id)?.successors ?? [],
+  );
   const items = section.items.map((item) => {
     const directive = currentById.get(item.directive.id)?.directive;
     if (!directive || directive.contentHash === item.directive.contentHash) return item;
@@ -81,9 +84,8 @@ function refreshSection(section: ReportSection, { lookup, research }: CurrentDat
       serialMatch: serialMatchById.get(directive.id) ?? null,
     };
   });
-  const refreshedSection = { ...section, items };
-  return addItems(
-    research ? addResearch(refreshedSection, research) : refreshedSection,
+  return addUnremovedItems(
+    addListedItems({ ...section, items }, research, baselineIds),
     successors,
   );
 }
@@ -94,35 +96,56 @@ export function findUpdates(report: DirectiveReport, current: CurrentData): Repo
     const directive = currentById.get(snapshot.id)?.directive;
     return directive && directive.contentHash !== snapshot.contentHash ? [directive] : [];
   });
-  // refreshSection appends new items after the existing ones.
-  const addedItems = report.sections.flatMap((section) =>
-    refreshSection(section, current).items.slice(section.items.length),
-  );
+  const added: DirectiveSummary[] = [];
+  const equipmentChanges: string[] = [];
+  for (const section of report.sections) {
+    const { items, listedFor } = refreshSection(report, section, current);
+    added.push(...items.slice(section.items.length).map(({ directive }) => directive));
+    if (section.listedFor !== null && section.listedFor !== listedFor) {
+      equipmentChanges.push(
+        `${getSectionTitle(report, section)}: was ${section.listedFor}, now ${listedFor ?? 'not chosen'}.`,
+      );
+    }
+  }
   return {
     changed: listUnique(changed),
-    added: listUnique(addedItems.map(({ directive }) => directive)),
+    added: listUnique(added),
+    equipmentChanges,
     missingIds: listDirectiveIds(report).filter((id) => !currentById.has(id)),
   };
 }
 
+export function needsReview({ changed, added, equipmentChanges }: ReportUpdates): boolean {
+  return changed.length + added.length + equipmentChanges.length > 0;
+}
+
+export function hasLockedProduct(research: AircraftDirectives): boolean {
+  return PRODUCTS.some((product) => research[product].isLocked);
+}
+
+/** Tells whether `current` covers every item and the aircraft's whole list, from one import. */
+function isCompleteCheck(report: DirectiveReport, { lookup, research }: CurrentData): boolean {
+  const currentById = indexLookup(lookup);
+  return (
+    research !== null &&
+    !hasLockedProduct(research) &&
+    research.dataset.sourceDate === lookup.dataset.sourceDate &&
+    listItems(report).every(({ directive }) => currentById.has(directive.id))
+  );
+}
+
 /** Refreshes the snapshots and appends new directives as open. No compliance record changes. */
 export function acceptUpdates(report: DirectiveReport, current: CurrentData): DirectiveReport {
-  const { lookup, research } = current;
-  const hasCompleteList =
-    report.aircraft === null || (research !== null && !research.engine.isLocked);
-  const isFullyChecked = findUpdates(report, current).missingIds.length === 0 && hasCompleteList;
-  const refreshedReport = {
-    ...report,
-    dataset: isFullyChecked ? (research ?? lookup).dataset : report.dataset,
-    sections: report.sections.map((section) => refreshSection(section, current)),
-  };
-  return addApplicability(refreshedReport, lookup);
+  const dataset = isCompleteCheck(report, current) ? current.lookup.dataset : report.dataset;
+  const refreshedReport = mapSections({ ...report, dataset }, (section) =>
+    refreshSection(report, section, current),
+  );
+  return addApplicability(invalidateSerialMatches(refreshedReport), current.lookup);
 }
 
 /** Applies what needs no review: the applicability texts and, if nothing changed, the data date. */
 export function refreshReport(report: DirectiveReport, current: CurrentData): DirectiveReport {
-  const { changed, added } = findUpdates(report, current);
-  return changed.length + added.length === 0
-    ? acceptUpdates(report, current)
-    : addApplicability(report, current.lookup);
+  return needsReview(findUpdates(report, current))
+    ? addApplicability(report, current.lookup)
+    : acceptUpdates(report, current);
 }

@@ -42,7 +42,9 @@ export function AddToReportScreen({ route }: AddToReportScreenProps): ReactNode 
 
   function addToReport(report: DirectiveReport): void {
     // The serial label holds only for the aircraft whose list the directive came from.
-    const isSameAircraft = report.tailNumber !== null && report.tailNumber === newReport.tailNumber;
+    const isSameAircraft =
+      report.aircraft?.id === newReport.aircraft?.id &&
+      report.aircraft?.serialNumber === newReport.aircraft?.serialNumber;
     const addedDirective = isSameAircraft ? directive : { ...directive, serialMatch: null };
     editReport(
       report.id,

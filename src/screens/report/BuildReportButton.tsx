@@ -6,6 +6,7 @@ import { useEntitlement, useRequirePaidTier } from '@/core/accounts/hooks';
 import { listAircraftDirectives, type AircraftDirectives } from '@/core/api/generated';
 import { formatNumber } from '@/core/format';
 import { createAircraftReport } from '@/core/reports/creation';
+import { hasLockedProduct } from '@/core/reports/updates';
 import { getEquipmentParams, type Equipment } from '@/core/research/equipment';
 import { PRODUCTS } from '@/core/research/products';
 import { useReportWriter } from '@/db/reports';
@@ -32,7 +33,7 @@ export function BuildReportButton({
     0,
   );
   // Directly after a purchase, the list on screen is still the free one.
-  const isIncomplete = isPlaceholder || PRODUCTS.some((product) => directives[product].isLocked);
+  const isIncomplete = isPlaceholder || hasLockedProduct(directives);
 
   const buildMutation = useMutation({
     mutationFn: async () =>

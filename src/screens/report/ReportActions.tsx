@@ -5,6 +5,7 @@ import { useEntitlement, useRequirePaidTier } from '@/core/accounts/hooks';
 import { getToday } from '@/core/parseDate';
 import { createReportDocument } from '@/core/reports/document';
 import type { DirectiveReport } from '@/core/reports/schema';
+import type { ReportUpdates } from '@/core/reports/updates';
 import { useServices } from '@/core/services';
 import { useReportWriter } from '@/db/reports';
 import { Button } from '@/ui/Button';
@@ -14,14 +15,16 @@ import { useShowToast } from '@/ui/Toast';
 
 const EXPORT_BUTTON_STYLE = { flex: 1.5 };
 
-export function ReportActions({ report }: { report: DirectiveReport }): ReactNode {
+type ReportActionsProps = { report: DirectiveReport; updates: ReportUpdates | undefined };
+
+export function ReportActions({ report, updates }: ReportActionsProps): ReactNode {
   const { pdf } = useServices();
   const { isPaid } = useEntitlement();
   const requirePaidTier = useRequirePaidTier();
   const showToast = useShowToast();
   const { editReport } = useReportWriter();
   const exportMutation = useMutation({
-    mutationFn: () => pdf.sharePdf(createReportDocument(report, getToday())),
+    mutationFn: () => pdf.sharePdf(createReportDocument(report, getToday(), updates)),
     meta: { failureMessage: 'Couldn’t create the PDF. Try again.' },
   });
 

@@ -3,9 +3,10 @@ import type { ReactNode } from 'react';
 
 import { formatCount } from '@/core/format';
 import { openRecord } from '@/core/reports/compliance';
-import { updateCompliance, type ItemKeys } from '@/core/reports/editing';
+import { countOverwrittenRecords, updateCompliance, type ItemKeys } from '@/core/reports/editing';
 import { omitBlankFields } from '@/core/reports/forms';
-import type { DirectiveReport } from '@/core/reports/schema';
+import type { ComplianceRecord, DirectiveReport } from '@/core/reports/schema';
+import { useServices } from '@/core/services';
 import { Column } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
@@ -20,11 +21,24 @@ function BulkForm({
   report: DirectiveReport;
   itemKeys: ItemKeys;
 }): ReactNode {
+  const { dialogs } = useServices();
   const form = useComplianceForm(openRecord);
+
+  async function confirmOverwrite(record: ComplianceRecord): Promise<boolean> {
+    const recordCount = countOverwrittenRecords(report, itemKeys, omitBlankFields(record));
+    if (recordCount === 0) return true;
+    return dialogs.confirmAction({
+      title: `Replace ${formatCount(recordCount, 'compliance record')}?`,
+      message: 'A status or an entry that you recorded earlier will be replaced or cleared.',
+      confirmLabel: 'Replace',
+    });
+  }
+
   return (
     <ReportForm
       reportId={report.id}
       form={form}
+      confirmValues={confirmOverwrite}
       applyValues={(stored, record) => updateCompliance(stored, itemKeys, omitBlankFields(record))}
     >
       <Column>

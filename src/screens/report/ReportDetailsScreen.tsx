@@ -64,7 +64,7 @@ function DetailsForm({ report }: { report: DirectiveReport }): ReactNode {
           <ChoiceRow
             role="checkbox"
             title="Same aircraft, new tail number"
-            subtitle="For a different aircraft, serial numbers are cleared and every section becomes “Not researched”."
+            subtitle="For a different aircraft, serial numbers are cleared and every section becomes “Not researched”. Compliance records stay, so check each one."
             isChecked={renumberedField.value}
             onPress={() => renumberedField.onChange(!renumberedField.value)}
           />

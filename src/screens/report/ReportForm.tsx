@@ -18,6 +18,8 @@ type ReportFormProps<Values extends FieldValues, Output> = {
   reportId: string;
   form: UseFormReturn<Values, unknown, Output>;
   applyValues: (report: DirectiveReport, values: Output) => DirectiveReport;
+  /** Runs before the write, which it cancels by resolving to false. */
+  confirmValues?: (values: Output) => Promise<boolean>;
   children: ReactNode;
 };
 
@@ -26,6 +28,7 @@ export function ReportForm<Values extends FieldValues, Output>({
   reportId,
   form,
   applyValues,
+  confirmValues,
   children,
 }: ReportFormProps<Values, Output>): ReactNode {
   const navigation = useNavigation();
@@ -49,13 +52,14 @@ export function ReportForm<Values extends FieldValues, Output>({
     navigation.goBack();
   }, [isSaved, navigation]);
 
-  const submitForm = form.handleSubmit((values) =>
+  const submitForm = form.handleSubmit(async (values) => {
+    if (confirmValues && !(await confirmValues(values))) return;
     editReport(
       reportId,
       (report) => applyValues(report, values),
       () => setIsSaved(true),
-    ),
-  );
+    );
+  });
   // In the header, where the keyboard cannot cover it.
   useHeaderRight(
     <Column style={{ paddingHorizontal: spacing.sm }}>

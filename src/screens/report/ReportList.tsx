@@ -19,7 +19,7 @@ import { ReportItemRow } from './ReportItemRow';
 import { ReportNotices } from './ReportNotices';
 import { ReportSectionHeader } from './ReportSectionHeader';
 import { ReportSummary } from './ReportSummary';
-import { useReportUpdates } from './useReportUpdates';
+import type { UpdateCheck } from './useReportUpdates';
 
 /** An entry without `item` is the header of its section. */
 type ListEntry = { key: string; section: ReportSection; item?: ReportItem };
@@ -45,15 +45,15 @@ function getUpdateLabel(
 
 type ReportListProps = {
   report: DirectiveReport;
+  check: UpdateCheck;
   selectedKeys: ItemKeys;
   onToggle: (itemKey: string) => void;
 };
 
-export function ReportList({ report, selectedKeys, onToggle }: ReportListProps): ReactNode {
+export function ReportList({ report, check, selectedKeys, onToggle }: ReportListProps): ReactNode {
   const navigation = useNavigation();
   const requirePaidTier = useRequirePaidTier();
   const contentPadding = useContentPadding();
-  const check = useReportUpdates(report);
   const today = getToday();
 
   function editDetails(): void {
@@ -71,7 +71,7 @@ export function ReportList({ report, selectedKeys, onToggle }: ReportListProps):
       ListHeaderComponent={
         <Column gap="md">
           <ReportSummary report={report} today={today} onEdit={editDetails} />
-          <ReportNotices report={report} check={check} onEditDetails={editDetails} />
+          <ReportNotices report={report} check={check} today={today} onEditDetails={editDetails} />
         </Column>
       }
       ListFooterComponentStyle={styles.footer}

@@ -6,20 +6,20 @@ import { OFFLINE_TITLE } from '@/components/QueryState';
 import { useEntitlement, useRequirePaidTier } from '@/core/accounts/hooks';
 import { formatCount } from '@/core/format';
 import { needsTotalTime } from '@/core/reports/compliance';
+import { getReportDataset } from '@/core/reports/dataset';
 import type { DirectiveReport } from '@/core/reports/schema';
 import type { ReportUpdates } from '@/core/reports/updates';
 import { Banner } from '@/ui/Banner';
 
 import type { UpdateCheck } from './useReportUpdates';
 
-function describeUpdates({ added, changed }: ReportUpdates): string | null {
-  if (added.length === 0) {
-    return changed.length === 0
-      ? null
-      : `${formatCount(changed.length, 'directive')} updated since saved`;
+function describeUpdates({ added, changed, equipmentChanges }: ReportUpdates): string | null {
+  if (added.length > 0) {
+    const changedPart = changed.length > 0 ? ` and ${changed.length} updated` : '';
+    return `${formatCount(added.length, 'new directive')}${changedPart} since saved`;
   }
-  const changedPart = changed.length > 0 ? ` and ${changed.length} updated` : '';
-  return `${formatCount(added.length, 'new directive')}${changedPart} since saved`;
+  if (changed.length > 0) return `${formatCount(changed.length, 'directive')} updated since saved`;
+  return equipmentChanges.length > 0 ? 'Equipment changed since saved' : null;
 }
 
 export function CheckProblemBanner({ check }: { check: UpdateCheck }): ReactNode {
@@ -30,7 +30,7 @@ export function CheckProblemBanner({ check }: { check: UpdateCheck }): ReactNode
           tone="neutral"
           icon="cloud-off-outline"
           title={OFFLINE_TITLE}
-          message="New and changed directives will be checked when you reconnect."
+          message="This report will be checked when you reconnect."
         />
       );
     case 'failed':
@@ -59,10 +59,16 @@ export function CheckProblemBanner({ check }: { check: UpdateCheck }): ReactNode
 type ReportNoticesProps = {
   report: DirectiveReport;
   check: UpdateCheck;
+  today: string;
   onEditDetails: () => void;
 };
 
-export function ReportNotices({ report, check, onEditDetails }: ReportNoticesProps): ReactNode {
+export function ReportNotices({
+  report,
+  check,
+  today,
+  onEditDetails,
+}: ReportNoticesProps): ReactNode {
   const navigation = useNavigation();
   const { isPaid } = useEntitlement();
   const requirePaidTier = useRequirePaidTier();
@@ -106,8 +112,16 @@ export function ReportNotices({ report, check, onEditDetails }: ReportNoticesPro
           action={{ label: 'Add', onPress: onEditDetails }}
         />
       )}
+      {report.aircraft === null && (
+        <Banner
+          tone="neutral"
+          icon="bell-off-outline"
+          title="Not checked for new directives"
+          message="Only those listed here are checked for changes. To see new ones, build a report from the aircraft’s directives."
+        />
+      )}
       <CheckProblemBanner check={check} />
-      <DatasetNotice dataset={report.dataset} />
+      <DatasetNotice dataset={getReportDataset(report, today)} />
     </>
   );
 }

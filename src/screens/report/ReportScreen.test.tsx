@@ -17,11 +17,14 @@ import { mockServer } from '@test/mockServer';
 import { renderApp, setOnline } from '@test/renderApp';
 
 /** Offline unless `lookup` is given. */
-async function openReport(report, { tier = 'pro', lookup } = {}) {
+async function openReport(
+  report,
+  { tier = 'pro', lookup, research = buildAircraftDirectives() } = {},
+) {
   await reportStore.saveRecord(report.id, report);
   await setOnline(lookup !== undefined);
   mockServer.onPost('/directives/lookup').reply(200, lookup);
-  mockServer.onGet('/aircraft/N12345/directives').reply(200, buildAircraftDirectives());
+  mockServer.onGet('/aircraft/N12345/directives').reply(200, research);
   const app = await renderApp({ path: `reports/${report.id}`, tier });
   await screen.findByRole('heading', { name: report.title });
   return app;
@@ -69,10 +72,46 @@ test('several items are marked at once', async () => {
   await user.press(screen.getByRole('checkbox', { name: 'Select 80-14-07' }));
   await pressButton(user, 'Mark 2');
   await submitAsComplied(user);
+  await screen.findByRole('button', { name: 'Export PDF' });
 
-  await waitFor(async () =>
-    expect(await listStoredStatuses()).toEqual(['complied', 'open', 'complied']),
-  );
+  expect(await listStoredStatuses()).toEqual(['complied', 'open', 'complied']);
+});
+
+test('marking several items keeps an existing record unless the user confirms', async () => {
+  const { user, services } = await openReport(buildCompliedReport());
+  services.dialogs.confirmAction.mockResolvedValue(false);
+
+  await user.press(await screen.findByRole('checkbox', { name: 'Select 2011-10-09' }));
+  await pressButton(user, 'Mark 1');
+  await pressButton(user, 'Done');
+  await waitFor(() => expect(services.dialogs.confirmAction).toHaveBeenCalled());
+
+  expect(await listStoredStatuses()).toEqual(['complied', 'open', 'open']);
+});
+
+test.each([
+  ['sample data', { dataset: { state: 'sample' } }],
+  ['the free list to a subscriber', { isPaid: false }],
+])('the check counts as failed if the server sends %s', async (_response, overrides) => {
+  await openReport(buildReport(), {
+    lookup: buildLookup(),
+    research: buildAircraftDirectives(overrides),
+  });
+
+  expect(await screen.findByText('Couldn’t check for new or changed directives')).toBeOnTheScreen();
+});
+
+test('a changed engine is offered for review', async () => {
+  const { user } = await openReport(buildReport(), {
+    lookup: buildLookup(),
+    research: buildAircraftDirectives({ engine: { name: 'Lycoming O-360' } }),
+  });
+
+  await pressButton(user, 'Review');
+
+  expect(
+    await screen.findByText(/Engine: was Lycoming O-320 series, now Lycoming O-360/),
+  ).toBeOnTheScreen();
 });
 
 test('a failed write is shown and leaves the form open', async () => {
@@ -110,15 +149,25 @@ describe('after a directive is superseded', () => {
     expect(await screen.findByText('Updated since saved')).toBeOnTheScreen();
   });
 
+  test('a PDF exported before the update names the new directive', async () => {
+    const { user, services } = await openReport(buildCompliedReport(), { lookup });
+    await screen.findByRole('button', { name: 'Review' });
+
+    await pressButton(user, 'Export PDF');
+
+    expect(services.pdf.sharePdf.mock.lastCall[0].html).toContain(
+      'New directives not in this report.</b> 2027-01-01',
+    );
+  });
+
   test('updating the report adds an open item and keeps the record', async () => {
     const { user } = await openReport(buildCompliedReport(), { lookup });
 
     await pressButton(user, 'Review');
     await pressButton(user, 'Update report');
+    await screen.findByRole('button', { name: 'Export PDF' });
 
-    await waitFor(async () =>
-      expect(await listStoredStatuses()).toEqual(['complied', 'open', 'open', 'open']),
-    );
+    expect(await listStoredStatuses()).toEqual(['complied', 'open', 'open', 'open']);
   });
 });
 

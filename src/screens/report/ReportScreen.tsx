@@ -15,6 +15,7 @@ import { ReportList } from './ReportList';
 import { ReportLoader } from './ReportLoader';
 import { ReportMenu } from './ReportMenu';
 import { SelectionActions } from './SelectionActions';
+import { useReportUpdates } from './useReportUpdates';
 
 const EMPTY_SELECTION: ItemKeys = new Set();
 
@@ -25,6 +26,7 @@ function toggleKey(keys: ItemKeys, key: string): ItemKeys {
 function ReportView({ report }: { report: DirectiveReport }): ReactNode {
   const { isPaid } = useEntitlement();
   const requirePaidTier = useRequirePaidTier();
+  const check = useReportUpdates(report);
   const [selectedKeys, setSelectedKeys] = useState(EMPTY_SELECTION);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   useHeaderRight(
@@ -47,7 +49,7 @@ function ReportView({ report }: { report: DirectiveReport }): ReactNode {
 
   return (
     <>
-      <ReportList report={report} selectedKeys={selectedKeys} onToggle={toggleItem} />
+      <ReportList report={report} check={check} selectedKeys={selectedKeys} onToggle={toggleItem} />
       <BottomBar>
         {isPaid && selectedKeys.size > 0 ? (
           <SelectionActions
@@ -56,7 +58,7 @@ function ReportView({ report }: { report: DirectiveReport }): ReactNode {
             onClear={() => setSelectedKeys(EMPTY_SELECTION)}
           />
         ) : (
-          <ReportActions report={report} />
+          <ReportActions report={report} updates={check.result?.updates} />
         )}
         <DirectiveFooter />
       </BottomBar>

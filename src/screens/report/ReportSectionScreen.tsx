@@ -100,6 +100,7 @@ function SectionForm({ report, section }: SectionProps): ReactNode {
         control={control}
         name="model"
         label="Model"
+        hint="A make or model typed here doesn’t change which directives are listed."
         autoCapitalize="characters"
         autoCorrect={false}
       />

@@ -7,9 +7,10 @@ import { DirectiveFooter } from '@/components/DirectiveFooter';
 import { DirectiveRow } from '@/components/DirectiveRow';
 import { useRequirePaidTier } from '@/core/accounts/hooks';
 import type { DirectiveReport } from '@/core/reports/schema';
-import { acceptUpdates, type CurrentData } from '@/core/reports/updates';
+import { acceptUpdates, needsReview, type CurrentData } from '@/core/reports/updates';
 import { useReportWriter } from '@/db/reports';
 import { Badge } from '@/ui/Badge';
+import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { CardListItem } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
@@ -25,7 +26,7 @@ import { useReportUpdates, type UpdateCheck } from './useReportUpdates';
 
 function UpdatesPlaceholder({ check }: { check: UpdateCheck }): ReactNode {
   if (check.problem !== null) return null;
-  return check.result ? (
+  return check.isSettled ? (
     <EmptyState icon="bell-check-outline" title="No updates to review" />
   ) : (
     <ListSkeleton rowCount={2} />
@@ -39,6 +40,7 @@ function UpdateList({ report }: { report: DirectiveReport }): ReactNode {
   const { editReport, isWriting } = useReportWriter();
   const check = useReportUpdates(report);
   const { result } = check;
+  const hasUpdates = result !== null && needsReview(result.updates);
   const entries = [
     ...(result?.updates.added ?? []).map((directive) => ({
       directive,
@@ -66,10 +68,21 @@ function UpdateList({ report }: { report: DirectiveReport }): ReactNode {
               New and superseding directives are added as open. Every compliance record stays with
               its own directive.
             </Text>
+            {result && result.updates.equipmentChanges.length > 0 && (
+              <Banner
+                tone="warning"
+                icon="swap-horizontal"
+                title="Equipment changed"
+                message={[
+                  ...result.updates.equipmentChanges,
+                  'Check that the serial number and the records still hold.',
+                ].join('\n')}
+              />
+            )}
             <CheckProblemBanner check={check} />
           </Column>
         }
-        ListEmptyComponent={<UpdatesPlaceholder check={check} />}
+        ListEmptyComponent={hasUpdates ? null : <UpdatesPlaceholder check={check} />}
         renderItem={({ item: { directive, label }, index }) => (
           <CardListItem isFirst={index === 0} isLast={index === entries.length - 1}>
             <DirectiveRow directive={directive} badges={<Badge tone="accent" label={label} />} />
@@ -77,7 +90,7 @@ function UpdateList({ report }: { report: DirectiveReport }): ReactNode {
         )}
       />
       <BottomBar>
-        {result && entries.length > 0 && (
+        {hasUpdates && (
           <Button
             label="Update report"
             isLoading={isWriting}

@@ -2,10 +2,12 @@ import { useEffect, useMemo } from 'react';
 
 import { useEntitlement } from '@/core/accounts/hooks';
 import { useIsOnline } from '@/core/deviceState';
+import { canCheckReport } from '@/core/reports/dataset';
 import { useDirectiveLookupQuery } from '@/core/reports/queries';
 import type { DirectiveReport } from '@/core/reports/schema';
 import {
   findUpdates,
+  hasLockedProduct,
   listDirectiveIds,
   refreshReport,
   type CurrentData,
@@ -18,6 +20,8 @@ import { reportStore } from '@/db/reports';
 export type UpdateCheck = {
   /** Null until the server has answered. */
   result: { current: CurrentData; updates: ReportUpdates } | null;
+  /** False while `result` may lack the aircraft's list or hold a cached one. */
+  isSettled: boolean;
   /** Why the check is incomplete. */
   problem: 'offline' | 'failed' | 'serial_changed' | null;
   retryCheck: () => void;
@@ -31,9 +35,14 @@ export function useReportUpdates(report: DirectiveReport): UpdateCheck {
   const lookupQuery = useDirectiveLookupQuery(listDirectiveIds(report));
   const researchQuery = useAircraftResearch(report.aircraft ?? undefined).query;
 
-  const lookup = lookupQuery.data;
+  const lookup =
+    lookupQuery.data && canCheckReport(report, lookupQuery.data.dataset) ? lookupQuery.data : null;
   const loadedResearch =
-    researchQuery.isSuccess && !researchQuery.isPlaceholderData ? researchQuery.data : null;
+    researchQuery.isSuccess &&
+    !researchQuery.isPlaceholderData &&
+    canCheckReport(report, researchQuery.data.dataset)
+      ? researchQuery.data
+      : null;
   const hasSerialChanged =
     loadedResearch !== null &&
     loadedResearch.aircraft.serialNumber !== report.aircraft?.serialNumber;
@@ -44,29 +53,31 @@ export function useReportUpdates(report: DirectiveReport): UpdateCheck {
     [report, current],
   );
 
+  const queries = report.aircraft ? [lookupQuery, researchQuery] : [lookupQuery];
+  const isSettled = queries.every((query) => !query.isPending && query.fetchStatus === 'idle');
   // A list from the offline cache must not advance the report's data date.
-  const isSettled = lookupQuery.fetchStatus === 'idle' && researchQuery.fetchStatus === 'idle';
-  const isComplete = isPaid && isSettled && lookupQuery.isSuccess;
+  const canRefresh = isPaid && isSettled && lookupQuery.isSuccess;
   useEffect(() => {
-    if (!current || !isComplete) return;
+    if (!current || !canRefresh) return;
     mutate({
       id: report.id,
       update: (storedReport) => storedReport && refreshReport(storedReport, current),
     });
-  }, [report.id, current, isComplete, mutate]);
+  }, [report.id, current, canRefresh, mutate]);
 
   function getProblem(): UpdateCheck['problem'] {
     if (!isOnline) return 'offline';
-    if (lookupQuery.isError || researchQuery.isError) return 'failed';
-    return hasSerialChanged ? 'serial_changed' : null;
+    if (queries.some((query) => query.isError)) return 'failed';
+    if (hasSerialChanged) return 'serial_changed';
+    const hasList = research !== null && !(isPaid && hasLockedProduct(research));
+    const isChecked = lookup !== null && (report.aircraft === null || hasList);
+    return isSettled && !isChecked ? 'failed' : null;
   }
 
   return {
     result,
+    isSettled,
     problem: getProblem(),
-    retryCheck: () => {
-      void lookupQuery.refetch();
-      if (report.aircraft) void researchQuery.refetch();
-    },
+    retryCheck: () => queries.forEach((query) => void query.refetch()),
   };
 }

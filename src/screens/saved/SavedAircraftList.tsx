@@ -16,13 +16,14 @@ import { SavedList } from './SavedList';
 /** Its two queries also refresh the aircraft's offline copy. */
 function AircraftStatus({ aircraft }: { aircraft: SavedAircraft }): ReactNode {
   useAircraftQuery(aircraft.id);
-  const directives = useAircraftResearch(aircraft).query.data;
+  const { data: directives, isError } = useAircraftResearch(aircraft).query;
   useRecordBaseline(directives);
   if (directives && directives.aircraft.serialNumber !== aircraft.serialNumber) {
     return <Badge tone="danger" label="Serial changed" />;
   }
   const newCount = directives ? listNewDirectiveIds(aircraft, directives).length : 0;
   if (newCount > 0) return <Badge tone="warning" label={formatCount(newCount, 'new directive')} />;
+  if (isError || directives?.dataset.state === 'not_loaded') return <Badge label="Not checked" />;
   return <Icon name="chevron-right" color="muted" />;
 }
 

@@ -6,12 +6,11 @@ import { formatCount, formatDate, joinFacts } from '@/core/format';
 import { getToday } from '@/core/parseDate';
 import { countItemStates } from '@/core/reports/compliance';
 import type { DirectiveReport } from '@/core/reports/schema';
-import { listItems } from '@/core/reports/sections';
+import { isResearched, listItems } from '@/core/reports/sections';
 import { reportStore, useReports } from '@/db/reports';
 import { Badge } from '@/ui/Badge';
 import { EmptyState } from '@/ui/EmptyState';
 import { Icon } from '@/ui/Icon';
-import { IconTile } from '@/ui/IconTile';
 import { ListRow } from '@/ui/ListRow';
 
 import { SavedList } from './SavedList';
@@ -20,6 +19,7 @@ function ReportStatus({ report }: { report: DirectiveReport }): ReactNode {
   const { overdue, open } = countItemStates(report, getToday());
   if (overdue > 0) return <Badge tone="danger" label={`${overdue} overdue`} />;
   if (open > 0) return <Badge tone="warning" label={`${open} open`} />;
+  if (!report.sections.every(isResearched)) return <Badge tone="warning" label="Partial" />;
   return <Icon name="chevron-right" color="muted" />;
 }
 
@@ -35,7 +35,6 @@ export function SavedReportList(): ReactNode {
       getName={({ title }) => `“${title}”`}
       renderRow={(report) => (
         <ListRow
-          leading={<IconTile icon="clipboard-check-outline" />}
           title={report.title}
           subtitle={`${joinFacts(report.tailNumber, formatCount(listItems(report).length, 'directive'))}\nEdited ${formatDate(report.updatedAt)}`}
           trailing={<ReportStatus report={report} />}

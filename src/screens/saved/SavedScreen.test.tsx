@@ -74,6 +74,25 @@ test.each([
   expect(await screen.findByText(label)).toBeOnTheScreen();
 });
 
+test('a saved aircraft shows that its check failed', async () => {
+  await saveAircraft();
+  mockServer.onGet('/aircraft/N12345/directives').reply(500);
+
+  await renderApp({ path: 'saved' });
+
+  expect(await screen.findByText('Not checked')).toBeOnTheScreen();
+});
+
+test('a partial report without open items does not look finished', async () => {
+  const report = buildCompliedReport({}, { directives: buildAircraftDirectives({ items: [] }) });
+  await reportStore.saveRecord(report.id, report);
+  const { user } = await renderApp({ path: 'saved' });
+
+  await user.press(await screen.findByRole('radio', { name: 'Reports' }));
+
+  expect(await screen.findByText('Partial')).toBeOnTheScreen();
+});
+
 test('offline, Search finds saved aircraft', async () => {
   await saveAircraft();
   await setOnline(false);
