@@ -35,7 +35,7 @@ const modesByTitle: Record<string, StoreMode> = {
   'Purchases succeed': 'working',
   'The user cancels': 'userCancels',
   'Payment fails': 'paymentFails',
-  'Purchases never finish': 'unresponsive',
+  'Plans and purchases never finish': 'unresponsive',
   'No plans, as in production': 'noPlans',
   'The store is unreachable': 'unavailable',
 };

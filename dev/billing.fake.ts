@@ -89,6 +89,7 @@ export function createFakeBilling(storage: SecureStorage): FakeBilling {
     getPlans: async (): Promise<Plan[]> => {
       const { mode, hasUsedTrial } = connectToStore();
       if (mode === 'noPlans') return [];
+      if (mode === 'unresponsive') return new Promise(() => {});
       const trialDays = hasUsedTrial ? null : TRIAL_DAYS;
       return [
         { id: 'yearly', price: 79.99, currencyCode: 'USD', trialDays },

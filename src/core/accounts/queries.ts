@@ -1,6 +1,7 @@
 import {
   useMutation,
   useQuery,
+  useQueryClient,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -14,10 +15,13 @@ import {
   type CodeRequest,
   type CodeVerification,
 } from '../api/generated';
+import { getProblem } from '../api/problem';
 import { useServices } from '../services';
 import { useAccountStore } from './hooks';
 import { purchasePlan, restorePurchase, type PurchaseOutcome } from './purchasing';
 import type { Plan, PlanId } from '../services/billing';
+
+const PLANS_QUERY_KEY = ['plans'];
 
 export function useSendCodeMutation(): UseMutationResult<void, Error, CodeRequest> {
   return useMutation({ mutationFn: (request: CodeRequest) => sendSignInCode(request) });
@@ -49,13 +53,16 @@ export function useDeleteAccountMutation(): UseMutationResult<void, Error, void>
   return useMutation({
     mutationFn: () => deleteAccount(),
     onSuccess: () => store.updateCredentials({ session: null }),
+    meta: {
+      failureMessage: (error) => `Couldn’t delete your account. ${getProblem(error).message}`,
+    },
   });
 }
 
 export function usePlansQuery(): UseQueryResult<Plan[]> {
   const { billing } = useServices();
-  // Not kept between visits, because a purchase ends the eligibility for a trial.
-  return useQuery({ queryKey: ['plans'], queryFn: () => billing.getPlans(), gcTime: 0 });
+  // Not kept between visits, because the store account can change outside the app.
+  return useQuery({ queryKey: PLANS_QUERY_KEY, queryFn: () => billing.getPlans(), gcTime: 0 });
 }
 
 export type StoreRequest = { kind: 'purchase'; planId: PlanId } | { kind: 'restore' };
@@ -63,10 +70,13 @@ export type StoreRequest = { kind: 'purchase'; planId: PlanId } | { kind: 'resto
 export function useStoreMutation(): UseMutationResult<PurchaseOutcome, Error, StoreRequest> {
   const store = useAccountStore();
   const { billing } = useServices();
+  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (request: StoreRequest) =>
       request.kind === 'purchase'
         ? purchasePlan(store, billing, request.planId)
         : restorePurchase(store, billing),
+    // A purchase uses up the trial even if the server has not accepted its receipt.
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: PLANS_QUERY_KEY }),
   });
 }

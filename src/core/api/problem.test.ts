@@ -43,6 +43,12 @@ test('the error body supplies the message, code and field errors', async () => {
   expect(await requestProblem()).toMatchObject(body);
 });
 
+test('the message of a 401 does not ask for the sign-in that has followed it', async () => {
+  mockServer.onGet('/health').reply(401, { message: 'Sign in to continue.' });
+
+  expect((await requestProblem()).message).toBe('You had been signed out. Try again.');
+});
+
 test('a plain-text body gives the default message', async () => {
   mockServer.onGet('/health').reply(413, 'Content Too Large');
 

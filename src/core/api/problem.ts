@@ -15,7 +15,7 @@ export type Problem = {
 const defaultMessages = {
   unreachable: 'Can’t reach Tailscope. Check your connection.',
   timeout: 'Tailscope is taking too long to answer.',
-  unauthorized: 'Sign in to continue.',
+  unauthorized: 'You had been signed out. Try again.',
   forbidden: 'You don’t have access to this.',
   notFound: 'This is no longer available.',
   tooLarge: 'That is too large to send.',
@@ -46,9 +46,11 @@ export function getProblem(error: unknown): Problem {
     ? error.response?.data
     : undefined;
   const kind = getProblemKind(error);
+  // A 401 opens SignIn, so the user would read the server's "Sign in" only after signing in.
+  const serverMessage = kind === 'unauthorized' ? undefined : body?.message;
   return {
     kind,
-    message: body?.message ?? defaultMessages[kind],
+    message: serverMessage ?? defaultMessages[kind],
     code: body?.code ?? null,
     fieldErrors: body?.fieldErrors ?? {},
   };

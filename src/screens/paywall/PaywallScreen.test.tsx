@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import dayjs from 'dayjs';
+import { Dimensions } from 'react-native';
 
 import { billingWithoutPlans } from '@/core/services/billing';
 import { createAccountServices } from '@test/account';
@@ -50,7 +51,9 @@ test('a purchase unlocks at once without an account', async () => {
 });
 
 test('a pending purchase disables the other controls', async () => {
-  await pressButton(await openPaywall(createBilling({ mode: 'unresponsive' })), TRIAL_LABEL);
+  const billing = { ...createBilling(), purchase: () => new Promise(() => {}) };
+
+  await pressButton(await openPaywall(billing), TRIAL_LABEL);
 
   expect(await screen.findByRole('button', { name: 'Purchasing…' })).toBeDisabled();
   expect(screen.getByRole('button', { name: 'Restore' })).toBeDisabled();
@@ -73,6 +76,36 @@ test('a purchase that the server could not confirm is not reported as failed', a
   await pressButton(await openPaywall(), TRIAL_LABEL);
 
   expect(await screen.findByText('Subscribed, but not unlocked yet')).toBeVisible();
+});
+
+test('a refused receipt is reported, and the used trial is no longer offered', async () => {
+  mockServer.onPost('/entitlements').reply(422, { code: 'receipt_refused' });
+
+  await pressButton(await openPaywall(), TRIAL_LABEL);
+
+  expect(await screen.findByText('This purchase couldn’t be verified')).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeVisible();
+});
+
+describe('on a small phone', () => {
+  const defaultWindow = Dimensions.get('window');
+
+  function isInScrollView({ type, parent }) {
+    return type === 'RCTScrollView' || (parent !== null && isInScrollView(parent));
+  }
+
+  afterEach(() => act(() => Dimensions.set({ window: defaultWindow })));
+
+  test.each([
+    [1, false],
+    [2, true],
+  ])('at font scale %i, the offer scrolls with the plans: %s', async (fontScale, expected) => {
+    Dimensions.set({ window: { ...defaultWindow, width: 320, height: 568, fontScale } });
+
+    await openPaywall();
+
+    expect(isInScrollView(await screen.findByRole('button', { name: TRIAL_LABEL }))).toBe(expected);
+  });
 });
 
 test('Restore unlocks a subscription from another device', async () => {

@@ -25,10 +25,14 @@ import { VerificationNotice } from './VerificationNotice';
 
 /** Below this window height, the plans would not be visible after the logo and the benefits. */
 const MIN_FULL_LAYOUT_HEIGHT = 760;
+/** Below this window height, a bar with the offer and an outcome would cover the plans. */
+const MIN_PINNED_OFFER_HEIGHT = 500;
 
 export function PaywallScreen(): ReactNode {
   const styles = useStyles();
-  const isCompact = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height < MIN_FULL_LAYOUT_HEIGHT * fontScale;
+  const isOfferPinned = height >= MIN_PINNED_OFFER_HEIGHT * fontScale;
   const navigation = useNavigation();
   const paddingTop = useSafeAreaInsets().top + spacing.xs;
   const contentPadding = useContentPadding();
@@ -40,6 +44,16 @@ export function PaywallScreen(): ReactNode {
   const plans = plansQuery.data ?? [];
   const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
   const pendingKind = storeMutation.isPending ? storeMutation.variables.kind : null;
+  const offer = selectedPlan ? (
+    <Offer
+      plan={selectedPlan}
+      isPurchasing={pendingKind === 'purchase'}
+      disabled={storeMutation.isPending}
+      onPurchase={() => storeMutation.mutate({ kind: 'purchase', planId: selectedPlan.id })}
+    />
+  ) : (
+    <LegalLinks />
+  );
 
   return (
     <Column fill>
@@ -80,22 +94,16 @@ export function PaywallScreen(): ReactNode {
               ))}
             </Column>
           )}
+          {!isOfferPinned && offer}
           {isCompact && <ProBenefits />}
         </Column>
       </ScrollView>
-      <BottomBar>
-        {storeMutation.data && <OutcomeBanner outcome={storeMutation.data} />}
-        {selectedPlan ? (
-          <Offer
-            plan={selectedPlan}
-            isPurchasing={pendingKind === 'purchase'}
-            disabled={storeMutation.isPending}
-            onPurchase={() => storeMutation.mutate({ kind: 'purchase', planId: selectedPlan.id })}
-          />
-        ) : (
-          <LegalLinks />
-        )}
-      </BottomBar>
+      {(isOfferPinned || storeMutation.isSuccess) && (
+        <BottomBar>
+          {storeMutation.isSuccess && <OutcomeBanner outcome={storeMutation.data} />}
+          {isOfferPinned && offer}
+        </BottomBar>
+      )}
     </Column>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { RequestErrorBanner } from '@/components/RequestErrorBanner';
 import { useAccountStore, useSession } from '@/core/accounts/hooks';
 import { useDeleteAccountMutation } from '@/core/accounts/queries';
 import { signOut } from '@/core/accounts/synchronization';
@@ -12,7 +11,7 @@ import { useShowToast } from '@/ui/Toast';
 const deletionConfirmation = {
   title: 'Delete your account?',
   message:
-    'Your profile, listings and messages are deleted for good. Items saved on this device stay. A store subscription continues until you cancel it in your app store account.',
+    'Your profile, listings, conversations and any Pro access added to your account are deleted for good. Items saved on this device stay. A store subscription continues until you cancel it in your app store account.',
   confirmLabel: 'Delete account',
 };
 
@@ -33,7 +32,6 @@ export function AccountActions(): ReactNode {
   if (!isSignedIn) return null;
   return (
     <Column gap="sm">
-      <RequestErrorBanner error={deleteAccount.error} />
       <Button
         variant="secondary"
         icon="logout"

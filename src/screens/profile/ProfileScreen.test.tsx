@@ -54,7 +54,7 @@ test('a failed deletion is shown and keeps the session', async () => {
 
   await pressProfileButton('Delete account');
 
-  expect(await screen.findByText(/Can’t reach Tailscope/)).toBeVisible();
+  expect(await screen.findByText(/Couldn’t delete your account\. Can’t reach/)).toBeVisible();
   expect(screen.getByText(testUser.email)).toBeVisible();
 });
 

@@ -31,4 +31,13 @@ export const credits = [
     title: 'Tail number recognition',
     subtitle: 'RapidOCR with PaddleOCR models, under the Apache License 2.0.',
   },
+  {
+    title: 'Market values',
+    subtitle: 'Asking prices in Tailscope’s own classifieds. They are not sale prices.',
+  },
+  {
+    title: 'Typefaces and icons',
+    subtitle:
+      'Inter and IBM Plex Mono, under the SIL Open Font License 1.1. Material Design Icons by Pictogrammers, under the Apache License 2.0.',
+  },
 ];

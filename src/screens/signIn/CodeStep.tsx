@@ -1,13 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { RequestErrorBanner } from '@/components/RequestErrorBanner';
 import { CODE_LENGTH, extractCode } from '@/core/accounts/forms';
 import { useSendCodeMutation, useVerifyCodeMutation } from '@/core/accounts/queries';
 import { getProblem } from '@/core/api/problem';
 import { ONBOARDING_ID, onboardingStore } from '@/db/onboarding';
 import { useRecord } from '@/db/recordHooks';
-import { Banner } from '@/ui/Banner';
 import { Button, TextButton } from '@/ui/Button';
 import { Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
@@ -55,18 +53,23 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
     sendCode.mutate({ email }, { onSuccess: restartCountdown });
   }
 
+  // A resend reports in the title and at the field, because the keyboard covers what is below.
+  const error = verifyCode.error ?? sendCode.error;
+  const validity = sendCode.isSuccess
+    ? 'Earlier codes no longer work.'
+    : 'It works for 10 minutes.';
   return (
     <SignInStep
       icon="email-outline"
-      title="Check your email"
-      message={`We sent a code to ${email}. It works for 10 minutes.`}
+      title={sendCode.isSuccess ? 'New code sent' : 'Check your email'}
+      message={`We sent a code to ${email}. ${validity}`}
     >
       {/* No maxLength: it would cut a pasted "123 456" before the space is removed. */}
       <TextField
         label={`${CODE_LENGTH}-digit code`}
         value={code}
         onChangeText={changeCode}
-        error={verifyCode.error ? getProblem(verifyCode.error).message : undefined}
+        error={error ? getProblem(error).message : undefined}
         autoFocus
         autoComplete="one-time-code"
         textContentType="oneTimeCode"
@@ -87,15 +90,6 @@ export function CodeStep({ email, onChangeEmail }: CodeStepProps): ReactNode {
           <TextButton label="Resend code" disabled={sendCode.isPending} onPress={resendCode} />
         )}
       </Row>
-      <RequestErrorBanner error={sendCode.error} />
-      {sendCode.isSuccess && (
-        <Banner
-          tone="success"
-          icon="email-check-outline"
-          title="New code sent"
-          message="Earlier codes no longer work."
-        />
-      )}
     </SignInStep>
   );
 }

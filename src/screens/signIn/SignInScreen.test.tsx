@@ -100,18 +100,46 @@ test('a wrong code is cleared, with the server’s message', async () => {
   expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('');
 });
 
-test('a code can be resent after the countdown, which then restarts', async () => {
-  const { user } = await submitEmail();
-  await screen.findByText(/Resend in \d+ s/);
-  expect(screen.queryByRole('button', { name: 'Resend code' })).toBeNull();
+describe('a resend', () => {
   const getSystemTime = Date.now;
-  const clockSpy = jest.spyOn(Date, 'now').mockImplementation(() => getSystemTime() + 30_000);
+  let clockSpy;
 
-  await user.press(await screen.findByRole('button', { name: 'Resend code' }));
+  async function resendCode(user) {
+    clockSpy.mockImplementation(() => getSystemTime() + 30_000);
+    await user.press(await screen.findByRole('button', { name: 'Resend code' }));
+  }
 
-  expect(await screen.findByText(/Resend in \d+ s/)).toBeVisible();
-  expect(listPostedBodies('/auth/code')).toHaveLength(2);
-  clockSpy.mockRestore();
+  async function openCodeStep() {
+    const { user } = await submitEmail();
+    await screen.findByText(/Resend in \d+ s/);
+    return user;
+  }
+
+  beforeEach(() => {
+    clockSpy = jest.spyOn(Date, 'now');
+  });
+  afterEach(() => clockSpy.mockRestore());
+
+  test('is offered after the countdown, which then restarts', async () => {
+    const user = await openCodeStep();
+    expect(screen.queryByRole('button', { name: 'Resend code' })).toBeNull();
+
+    await resendCode(user);
+
+    expect(await screen.findByRole('heading', { name: 'New code sent' })).toBeVisible();
+    expect(screen.getByText(/Resend in \d+ s/)).toBeVisible();
+    expect(listPostedBodies('/auth/code')).toHaveLength(2);
+  });
+
+  test('that fails shows the cause and can be repeated', async () => {
+    const user = await openCodeStep();
+    mockServer.onPost('/auth/code').reply(503, { message: 'We couldn’t send the email.' });
+
+    await resendCode(user);
+
+    expect(await screen.findByText('We couldn’t send the email.')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Resend code' })).toBeEnabled();
+  });
 });
 
 test('after a 401 and sign-in, the user is back with the input intact', async () => {
