@@ -15,15 +15,16 @@ from tailscope.catalog.service import get_detail_fields, get_summary_fields
 from tailscope.datasets.schemas import DatasetStatus
 
 
-def get_effective_status(registration: Registration, *, today: date) -> RegistrationStatus:
+def get_effective_status(
+    status: RegistrationStatus, expiration_date: date | None, *, today: date
+) -> RegistrationStatus:
     """Return "past_expiration" for a registration that is listed as valid after its last day.
 
     That is not "expired": the owner may have renewed it since the registry was imported.
     """
-    expiration_date = registration.expiration_date
-    if registration.status == "valid" and expiration_date and expiration_date < today:
+    if status == "valid" and expiration_date and expiration_date < today:
         return "past_expiration"
-    return registration.status
+    return status
 
 
 def summarize_model(model: AircraftModel) -> ModelSummary:
@@ -34,14 +35,16 @@ def summarize_registration(registration: Registration, *, today: date) -> Regist
     return RegistrationSummary(
         tail_number=registration.tail_number,
         year=registration.year,
-        status=get_effective_status(registration, today=today),
+        status=get_effective_status(registration.status, registration.expiration_date, today=today),
         model=summarize_model(registration.model),
     )
 
 
 def describe_registration(registration: Registration, *, today: date) -> RegistrationDetail:
     detail = RegistrationDetail.model_validate(registration)
-    detail.status = get_effective_status(registration, today=today)
+    detail.status = get_effective_status(
+        registration.status, registration.expiration_date, today=today
+    )
     return detail
 
 

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Path, Query
 from fastapi.concurrency import run_in_threadpool
 
 from tailscope.aircraft import service
-from tailscope.aircraft.responses import describe_aircraft, summarize_registration
+from tailscope.aircraft.responses import describe_aircraft
 from tailscope.aircraft.schemas import AircraftDetail
 from tailscope.aircraft.search import service as search
 from tailscope.aircraft.search.schemas import PopularModels, SearchResults
@@ -54,13 +54,13 @@ async def search_aircraft(
             cache.get_value, session
         )
         models = index.search_models(query)
-        registrations, registration_count = search.search_registrations(session, query, limit=limit)
+        registrations, registration_count = search.search_registrations(
+            session, index, query, limit=limit, today=now.date()
+        )
         return SearchResults(
             models=models[:limit],
             model_count=len(models),
-            registrations=[
-                summarize_registration(item, today=now.date()) for item in registrations
-            ],
+            registrations=registrations,
             registration_count=registration_count,
             dataset=get_dataset_status(session, "registry", now=now),
         )

@@ -23,7 +23,7 @@ class DatasetCache(Generic[ValueT]):
 
     def find_current_value(self, session: Session) -> ValueT | None:
         """Return None if the value of the latest import is not built yet. Never waits for it."""
-        import_id = session.scalar(self._import_id_query)
+        import_id = session.connection().scalar(self._import_id_query)
         return None if import_id is None else self._values_by_import_id.get(import_id)
 
     def get_value(self, session: Session) -> ValueT:
@@ -31,7 +31,7 @@ class DatasetCache(Generic[ValueT]):
         if (value := self.find_current_value(session)) is not None:
             return value
         with self._build_lock:
-            import_id = session.scalar(self._import_id_query)
+            import_id = session.connection().scalar(self._import_id_query)
             if import_id is None or import_id not in self._values_by_import_id:
                 self._values_by_import_id = {import_id: self._build_value(session)}
             return self._values_by_import_id[import_id]

@@ -3,7 +3,7 @@
 from datetime import date, datetime, timedelta
 from uuid import uuid4
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, select, update
 from sqlalchemy.orm import Session
 
 from tailscope.datasets.models import Dataset, DatasetName
@@ -11,10 +11,14 @@ from tailscope.datasets.schemas import DatasetState, DatasetStatus
 
 # Both sources change on every working day, so a week without a change means that imports fail.
 MAX_CURRENT_AGE = timedelta(days=7)
+# Most responses include a status, and this query is faster than Session.get.
+STATUS_QUERY = select(Dataset.is_sample, Dataset.source_date, Dataset.row_count).where(
+    Dataset.name == bindparam("name")
+)
 
 
 def get_dataset_status(session: Session, name: DatasetName, *, now: datetime) -> DatasetStatus:
-    dataset = session.get(Dataset, name)
+    dataset = session.connection().execute(STATUS_QUERY, {"name": name}).first()
     if dataset is None:
         return DatasetStatus(name=name, state="not_loaded", source_date=None, row_count=0)
     state: DatasetState = "current"
@@ -54,3 +58,4 @@ def record_import(
             sync_cursor=sync_cursor,
         )
     )
+    session.flush()

@@ -81,7 +81,9 @@ def test_certification_combines_maker_and_certificate(
     [
         ("CESSNA", "172N", {}, "high_wing_single"),
         ("CESSNA", "A188B", {}, "low_wing_single"),
-        ("CESSNA", "T337G", {"aircraft_type": "5", "engine_count": "02"}, "unknown"),
+        ("CESSNA", "T337G", {}, "propeller_twin"),
+        ("CIRRUS DESIGN CORP", "SF50", {}, "business_jet"),
+        ("SHIELD AI INC", "V-BAT", {}, "drone"),
         ("TECNAM", "P2006T", {"aircraft_type": "5", "engine_count": "02"}, "propeller_twin"),
         ("WACO", "UPF-7", {}, "unknown"),
         ("BOEING", "A75N1(PT17)", {}, "unknown"),
@@ -94,6 +96,18 @@ def test_configuration_is_listed_inferred_or_unknown(make, model, overrides, exp
     row = build_model_row([Fleet(identify_variant(make, model, **overrides), "")])
 
     assert row["configuration"] == expected
+
+
+@pytest.mark.parametrize(
+    ("make", "expected"),
+    [("ELAN TOVARNA SPORTNEGA ORODJA", "DG Flugzeugbau"), ("FLUG & FAHRZEUGWERKE", "FFA")],
+)
+def test_listed_factory_without_a_company_word_keeps_its_code(make, expected):
+    record = RECORD._replace(make=make, model="18", builder_certification="1")
+
+    variant, model_code, _ = identify_model(record, "43", "", "")
+
+    assert (variant.make, model_code) == (expected, RECORD.code)
 
 
 def test_unrecognized_maker_is_not_called_homebuilt_under_another_certificate():

@@ -40,6 +40,9 @@ def list_tail_numbers(body):
         ("B738", "boeing-737800"),
         ("737-823", "boeing-737800"),
         ("1975 skyhawk", "cessna-172m"),
+        ("’75 skyhawk", "cessna-172m"),
+        ("piper cherokee archer ii", "piper-pa28181"),
+        ("cessna 182p for sale", "cessna-182p"),
         ("bona", "beech-a36"),
         ("cesna 152", "cessna-152"),
         ("monoey", "mooney-m20j"),
@@ -51,7 +54,7 @@ def test_typed_model_ranks_first(client, query, expected):
 
 
 @pytest.mark.usefixtures("sample_registry")
-@pytest.mark.parametrize("query", ["piper skyhawk", "cessna 173", "%%", "c", " ", "N17"])
+@pytest.mark.parametrize("query", ["piper skyhawk", "cessna 173", "%%", "c", " ", "N17", "78 ce"])
 def test_query_matches_no_model(client, query):
     assert list_model_ids(client, query) == []
 
@@ -64,12 +67,23 @@ def test_models_rank_by_fleet_size(client, session):
     assert list_model_ids(client, "172") == ["cessna-172m", "cessna-172s", "cessna-172n"]
 
 
-@pytest.mark.parametrize("query", ["N105AB", "n-105 ab", "105ab", "N1O5AB", " N–105AB "])
+@pytest.mark.parametrize(
+    "query", ["N105AB", "n-105 ab", "105ab", "N1O5AB", " N–105AB ", "N105AB. "]
+)
 def test_typed_tail_number_is_found(client, session, query):
     create_registration(session, "N105AB")
     session.commit()
 
     assert list_tail_numbers(search_aircraft(client, query)) == ["N105AB"]
+
+
+def test_one_off_homebuilt_is_found_only_by_its_tail_number(client, session):
+    model = create_model(session, "Homebuilt", "Special", registration_count=1)
+    create_registration(session, "N105AB", model=model)
+    session.commit()
+
+    assert search_aircraft(client, "N105AB")["registrations"][0]["model"]["id"] == model.id
+    assert list_model_ids(client, "special") == []
 
 
 def test_exact_tail_number_is_first_and_other_deregistered_aircraft_are_last(client, session):

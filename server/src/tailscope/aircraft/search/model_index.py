@@ -30,6 +30,12 @@ MIN_CORRECTED_LENGTH = 4
 MAX_CORRECTION_COUNT = 25
 MAX_WORD_COUNT = 12
 YEAR_PATTERN = re.compile(r"(19|20)\d\d")
+# "78 SKYHAWK" starts with a year, but the tail number "78 AB" does not.
+SHORT_YEAR_PATTERN = re.compile(r"\d\d .{3}")
+# The first two-digit year that is in the 1900s.
+CENTURY_PIVOT = 35
+# Words after a designator often name a conversion or a trim level: "414 RAM".
+TRAILING_WORDS_PATTERN = re.compile(r"(\d\w*)( [A-Z]{3,})+$")
 # A name that is typed without a space before the designator: "cessna172".
 NAME_PATTERN = re.compile(r"[A-Z]{3,}")
 OPTIONAL_WORDS = COMPANY_WORDS.union(SEARCH_DATA["optional_words"])
@@ -44,11 +50,23 @@ def merge_weights(target: Weights, source: Weights, factor: float = 1) -> None:
             target[index] = weight * factor
 
 
+def extract_year(words: list[str]) -> tuple[int | None, list[str]]:
+    """Return the year in `words`, if there is one, and the other words."""
+    if year := next(filter(YEAR_PATTERN.fullmatch, words), None):
+        year_index = words.index(year)
+        return int(year), words[:year_index] + words[year_index + 1 :]
+    if SHORT_YEAR_PATTERN.match(" ".join(words)):
+        short_year = int(words[0])
+        return short_year + (1900 if short_year >= CENTURY_PIVOT else 2000), words[1:]
+    return None, words
+
+
 class ModelIndex:
     def __init__(
         self, models: Sequence[ModelSummary], spellings_by_model_id: Mapping[str, Iterable[str]]
     ) -> None:
         self.models = models
+        self.models_by_id = {model.id: model for model in models}
         postings: defaultdict[str, Weights] = defaultdict(dict)
         for index, model in enumerate(models):
             spellings = spellings_by_model_id.get(model.id, [])
@@ -69,16 +87,16 @@ class ModelIndex:
     def _list_readings(self, words: list[str]) -> Iterator[tuple[Weights, int | None]]:
         # First as typed, because "Falcon 2000" contains no year.
         yield self._match_words(words), None
-        year = next(filter(YEAR_PATTERN.fullmatch, words), None)
-        model_year = int(year) if year else None
-        if year:
-            words.remove(year)
+        model_year, words = extract_year(words)
+        if model_year:
             yield self._match_words(words), model_year
         separated_words = NAME_PATTERN.sub(r" \g<0> ", " ".join(words)).split()
         yield self._match_words(separated_words[:MAX_WORD_COUNT]), model_year
         words = [word for word in words if word not in OPTIONAL_WORDS]
         yield self._match_words(words), model_year
         yield self._match_corrections(words), model_year
+        leading_words = TRAILING_WORDS_PATTERN.sub(r"\1", " ".join(words)).split()
+        yield self._match_words(leading_words), model_year
 
     def _match_term(self, term: str, *, allow_prefix: bool) -> Weights:
         weights = dict(self._postings.get(term, {}))

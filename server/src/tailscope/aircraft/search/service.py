@@ -1,6 +1,7 @@
 """Searches the imported registry."""
 
 from collections import defaultdict
+from datetime import date
 
 from sqlalchemy import String, bindparam, case, func, select
 from sqlalchemy.orm import Session
@@ -9,8 +10,8 @@ from tailscope.aircraft.identifiers import build_model_id, normalize_designator,
 from tailscope.aircraft.models import AircraftModel, ModelCode, Registration
 from tailscope.aircraft.naming.makes import find_listed_make
 from tailscope.aircraft.naming.model_names import HOMEBUILT_MAKE, UNLISTED_MAKE, name_factory_model
-from tailscope.aircraft.responses import summarize_model
-from tailscope.aircraft.schemas import ModelSummary
+from tailscope.aircraft.responses import get_effective_status, summarize_model
+from tailscope.aircraft.schemas import ModelSummary, RegistrationSummary
 from tailscope.aircraft.search.model_index import ModelIndex
 from tailscope.aircraft.search.terms import list_designators
 from tailscope.aircraft.tail_numbers import parse_tail_number
@@ -30,7 +31,13 @@ HAS_PREFIX = Registration.tail_number.between(PREFIX, PREFIX + "~")
 IS_LEADING = (Registration.status != "deregistered") | (Registration.tail_number == PREFIX)
 COUNT_QUERY = select(func.count()).where(HAS_PREFIX)
 REGISTRATIONS_QUERY = (
-    select(Registration)
+    select(
+        Registration.tail_number,
+        Registration.year,
+        Registration.status,
+        Registration.expiration_date,
+        Registration.model_id,
+    )
     .where(HAS_PREFIX)
     .order_by(Registration.tail_number)
     .limit(bindparam("limit"))
@@ -59,23 +66,40 @@ def search_models(session: Session, query: str) -> list[ModelSummary]:
     return model_index_cache.get_value(session).search_models(query)
 
 
+def get_model_summary(session: Session, index: ModelIndex, model_id: str) -> ModelSummary:
+    """`index` has every model but the rare ones that are not searchable."""
+    return index.models_by_id.get(model_id) or summarize_model(
+        session.get_one(AircraftModel, model_id)
+    )
+
+
 def search_registrations(
-    session: Session, query: str, *, limit: int
-) -> tuple[list[Registration], int]:
+    session: Session, index: ModelIndex, query: str, *, limit: int, today: date
+) -> tuple[list[RegistrationSummary], int]:
     """Return the first `limit` registrations whose tail number starts with `query`, and the total.
 
     An exact match is first, and other deregistered aircraft are last.
     """
-    prefix = parse_tail_number(query)
+    # A phone keyboard turns two spaces into a period.
+    prefix = parse_tail_number(query.strip(" .,#"))
     if prefix is None:
         return [], 0
-    parameters = {"prefix": prefix, "limit": limit}
-    total_count = session.connection().execute(COUNT_QUERY, parameters).scalar_one()
-    registrations: list[Registration] = []
+    connection = session.connection()
+    total_count = connection.execute(COUNT_QUERY, {"prefix": prefix}).scalar_one()
+    registrations: list[RegistrationSummary] = []
     for registration_query in (LEADING_REGISTRATIONS_QUERY, TRAILING_REGISTRATIONS_QUERY):
-        if len(registrations) < min(limit, total_count):
-            registrations += session.scalars(registration_query, parameters)
-    return registrations[:limit], total_count
+        if missing_count := min(limit, total_count) - len(registrations):
+            parameters = {"prefix": prefix, "limit": missing_count}
+            registrations += [
+                RegistrationSummary(
+                    tail_number=row.tail_number,
+                    year=row.year,
+                    status=get_effective_status(row.status, row.expiration_date, today=today),
+                    model=get_model_summary(session, index, row.model_id),
+                )
+                for row in connection.execute(registration_query, parameters)
+            ]
+    return registrations, total_count
 
 
 def list_popular_models(session: Session, *, limit: int) -> list[ModelSummary]:
