@@ -37,6 +37,15 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer),
 });
 
+// These library components update themselves from timers, which no test can wrap in act().
+const TIMER_DRIVEN_COMPONENT_PATTERN = /BottomTabView|FlashList|ViewHolderCollection/;
+const logError = console.error;
+console.error = (message, ...values) => {
+  const isActWarning = String(message).includes('was not wrapped in act');
+  if (isActWarning && TIMER_DRIVEN_COMPONENT_PATTERN.test(values[0])) return;
+  logError(message, ...values);
+};
+
 beforeEach(async () => {
   jest.clearAllMocks();
   onlineManager.setOnline(true);

@@ -45,7 +45,14 @@ function getBadgeOptions(label: string, unreadCount: number): BottomTabNavigatio
 export const Tabs = createBottomTabNavigator({
   screenOptions: ({ theme }) => ({
     headerShown: false,
-    tabBarLabelStyle: { fontFamily: fonts.semibold, fontSize: 10, lineHeight: 12 },
+    // "Classifieds" has 54 pt on a 320 pt screen, and the bar's height is fixed.
+    tabBarLabelStyle: {
+      fontFamily: fonts.semibold,
+      fontSize: 10,
+      lineHeight: 12,
+      letterSpacing: -0.3,
+    },
+    tabBarAllowFontScaling: false,
     ...getColorOptions(theme.dark ? 'dark' : 'light'),
   }),
   screens: {

@@ -1,4 +1,5 @@
-import { useState, type ReactNode } from 'react';
+import { onlineManager } from '@tanstack/react-query';
+import { useEffect, useState, type ReactNode } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
 
 import { useColors } from './theme';
@@ -11,11 +12,13 @@ type PullToRefreshProps = Omit<RefreshControlProps, 'refreshing' | 'onRefresh'> 
 export function PullToRefresh({ onRefresh, ...props }: PullToRefreshProps): ReactNode {
   const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  // Offline, a refetch is paused, and its promise does not settle until the device reconnects.
+  useEffect(() => onlineManager.subscribe(() => setIsRefreshing(false)), []);
   return (
     <RefreshControl
       refreshing={isRefreshing}
       onRefresh={() => {
-        setIsRefreshing(true);
+        setIsRefreshing(onlineManager.isOnline());
         void onRefresh().finally(() => setIsRefreshing(false));
       }}
       tintColor={colors.textSecondary}

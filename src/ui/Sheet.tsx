@@ -9,6 +9,7 @@ import { useContentPadding } from './Screen';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { createStyles, spacing } from './theme';
+import { ToastView } from './Toast';
 
 type SheetProps = { title: string; onClose: () => void; children: ReactNode };
 
@@ -29,7 +30,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
     >
       <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, { paddingTop }]}>
         <Pressable accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <View style={styles.panel}>
+        <View onAccessibilityEscape={onClose} style={styles.panel}>
           <Row style={styles.header}>
             <Text role="heading" variant="heading" style={styles.title}>
               {title}
@@ -44,6 +45,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
           </ScrollView>
         </View>
       </KeyboardAvoidingView>
+      <ToastView isInModal />
     </Modal>
   );
 }
@@ -54,6 +56,8 @@ const useStyles = createStyles((colors) => ({
     flexShrink: 1,
     borderTopLeftRadius: spacing.xl,
     borderTopRightRadius: spacing.xl,
+    // Draws the top edge around the corners. In the dark scheme the scrim alone shows none.
+    boxShadow: [{ offsetX: 0, offsetY: -1, color: colors.surfaceRaised }],
     backgroundColor: colors.background,
   },
   header: { paddingTop: spacing.md, paddingLeft: spacing.lg, paddingRight: spacing.xs },

@@ -28,6 +28,7 @@ export function TextField({ label, hint, error, unit, fill, ...props }: TextFiel
       </Text>
       <Input
         aria-label={label}
+        accessibilityHint={error ?? hint}
         isInvalid={Boolean(error)}
         trailing={unit ? <Text color="textSecondary">{unit}</Text> : null}
         {...props}

@@ -1,4 +1,12 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,11 +23,16 @@ const TOAST_DURATION_MS = 6000;
 /** Clears the tab bar and a BottomBar. */
 const BOTTOM_OFFSET = 104;
 
-const ToastContext = createContext<Toast | null>(null);
+const ToastContext = createContext<{
+  toast: Toast | null;
+  modalCount: number;
+  setModalCount: Dispatch<SetStateAction<number>>;
+}>({ toast: null, modalCount: 0, setModalCount: () => {} });
 const SetToastContext = createContext<SetToast | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const [toast, setToast] = useState<Toast | null>(null);
+  const [modalCount, setModalCount] = useState(0);
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -28,7 +41,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactNode 
   }, [toast]);
   return (
     <SetToastContext value={setToast}>
-      <ToastContext value={toast}>{children}</ToastContext>
+      <ToastContext value={{ toast, modalCount, setModalCount }}>{children}</ToastContext>
     </SetToastContext>
   );
 }
@@ -40,11 +53,17 @@ export function useShowToast(): SetToast {
   return setToast;
 }
 
-export function ToastView(): ReactNode {
-  const toast = use(ToastContext);
+/** A native modal covers the screen's view, so it has its own, which takes the toast over. */
+export function ToastView({ isInModal = false }: { isInModal?: boolean }): ReactNode {
+  const { toast, modalCount, setModalCount } = use(ToastContext);
   const showToast = useShowToast();
   const bottom = useSafeAreaInsets().bottom + BOTTOM_OFFSET;
-  if (!toast) return null;
+  useEffect(() => {
+    if (!isInModal) return;
+    setModalCount((count) => count + 1);
+    return () => setModalCount((count) => count - 1);
+  }, [isInModal, setModalCount]);
+  if (!toast || (modalCount > 0 && !isInModal)) return null;
   const { message, action } = toast;
   return (
     <SchemeOverride value="dark">

@@ -8,7 +8,6 @@ import {
   type PopularModels,
   type SearchResults,
 } from '../api/generated';
-import { useIsOnline } from '../deviceState';
 
 /** `aircraftId` is a tail number or a model id. */
 export function useAircraftQuery(aircraftId: string): UseQueryResult<AircraftDetail> {
@@ -21,12 +20,10 @@ export function useAircraftQuery(aircraftId: string): UseQueryResult<AircraftDet
 
 /** `limit` applies to each group. */
 export function useSearchQuery(queryText: string, limit: number): UseQueryResult<SearchResults> {
-  const isOnline = useIsOnline();
   return useQuery({
     queryKey: ['aircraftSearch', queryText, limit],
     queryFn: ({ signal }) => searchAircraft({ q: queryText, limit }, { signal }),
-    // Offline no reply would replace them, so another query's results would pass for this one's.
-    placeholderData: isOnline ? keepPreviousData : undefined,
+    placeholderData: keepPreviousData,
   });
 }
 

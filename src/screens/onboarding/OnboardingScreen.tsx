@@ -44,12 +44,19 @@ export function OnboardingScreen(): ReactNode {
           </Text>
         </Column>
       </Hero>
+      {/* The keys replace the card, so that a screen reader does not stay on its button. */}
       {acceptedAt === null ? (
-        <StepCard icon="book-alert-outline" title="For reference only" message={APP_DISCLAIMER}>
+        <StepCard
+          key="disclaimer"
+          icon="book-alert-outline"
+          title="For reference only"
+          message={APP_DISCLAIMER}
+        >
           <Button label="I understand" onPress={() => setAcceptedAt(new Date().toISOString())} />
         </StepCard>
       ) : (
         <StepCard
+          key="location"
           icon="radar"
           title="See traffic around you"
           message="Radar uses your location to show nearby aircraft. Your position is never stored. Without it, you can center the scope on an airport."

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { OFFLINE_TITLE } from '@/components/QueryState';
+import { OfflineBanner } from '@/components/QueryState';
 import { SavedAircraftRow } from '@/components/SavedAircraftRow';
 import { searchSavedAircraft } from '@/core/saved/savedAircraft';
 import { useSavedAircraftList } from '@/db/savedAircraft';
-import { Banner } from '@/ui/Banner';
 import { CardList } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
 import { ScrollScreen } from '@/ui/Screen';
@@ -17,12 +16,7 @@ export function OfflineResults({ queryText }: { queryText: string }): ReactNode 
   const matches = searchSavedAircraft(records, queryText);
   return (
     <ScrollScreen keyboardDismissMode="on-drag">
-      <Banner
-        tone="neutral"
-        icon="cloud-off-outline"
-        title={OFFLINE_TITLE}
-        message="Searching your saved aircraft only."
-      />
+      <OfflineBanner message="Searching your saved aircraft only." />
       {matches.length > 0 && (
         <Section title="Saved aircraft">
           <CardList>

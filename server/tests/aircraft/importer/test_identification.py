@@ -85,6 +85,7 @@ def test_certification_combines_maker_and_certificate(
         ("CIRRUS DESIGN CORP", "SF50", {}, "business_jet"),
         ("SHIELD AI INC", "V-BAT", {}, "drone"),
         ("TECNAM", "P2006T", {"aircraft_type": "5", "engine_count": "02"}, "propeller_twin"),
+        ("AERO COMMANDER", "1121", {}, "business_jet"),
         ("WACO", "UPF-7", {}, "unknown"),
         ("BOEING", "A75N1(PT17)", {}, "unknown"),
         ("BOEING", "757-222", {}, "airliner"),

@@ -114,6 +114,22 @@ def test_resaved_archive_gives_the_same_rows(import_files, list_tail_numbers, co
     assert list_tail_numbers() == ["N734AB", "N900XY"]
 
 
+@pytest.mark.parametrize(
+    ("difference", "attribute", "expected"),
+    [({"TYPE-ACFT": "2"}, "aircraft_type", "balloon"), ({"NO-SEATS": "001"}, "seat_count", None)],
+)
+def test_homebuilt_takes_no_fact_from_another_of_the_same_name(
+    import_files, session, difference, attribute, expected
+):
+    homebuilt = {"MFR": "DOE JOHN Q", "MODEL": "SPECIAL", "BUILD-CERT-IND": "1"}
+    models = [homebuilt, homebuilt | difference | {"CODE": "05601AB"}]
+    current = [{}, {"N-NUMBER": "8", "MFR MDL CODE": "05601AB"}]
+
+    import_files(build_files(models=models, current=current))
+
+    assert getattr(session.get(Registration, "N8").model, attribute) == expected
+
+
 def test_make_spellings_merge_into_one_model_that_keeps_them(import_files, session):
     import_files(
         build_files(

@@ -61,4 +61,4 @@ def test_data_files_refer_only_to_makes_that_an_import_produces():
         *search_data["designator_prefixes"],
     }
 
-    assert used_makes - {*MAKES_BY_SPELLING.values(), *read_data_file("kits.toml")} == set()
+    assert used_makes - {*MAKES_BY_SPELLING.values(), *read_data_file("kits.toml")} == {"Homebuilt"}

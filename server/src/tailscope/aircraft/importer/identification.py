@@ -15,6 +15,7 @@ from tailscope.aircraft.naming.makes import (
 )
 from tailscope.aircraft.naming.model_names import (
     HOMEBUILT_MAKE,
+    PLACEHOLDER_MAKES,
     UNLISTED_MAKE,
     find_kit_model,
     list_name_words,
@@ -110,8 +111,11 @@ def identify_model(
             # A kit maker's own RV-12 is the same model as its customers'.
             kit_name = find_kit_model(f"{record.make} {record.model}")
             name = kit_name if kit_name and kit_name.make == make else name
+    model_id = build_model_id(*name)
+    if name.make in PLACEHOLDER_MAKES:
+        model_id += f"-type{record.aircraft_type.lower()}"
     variant = ModelVariant(
-        model_id=build_model_id(*name),
+        model_id=model_id,
         make=name.make,
         model=name.model,
         certification=certification,

@@ -15,6 +15,7 @@ from tailscope.aircraft.models import Configuration
 from tailscope.aircraft.naming.designs import find_design
 from tailscope.aircraft.naming.engine_names import format_engine_name, is_engine_series
 from tailscope.aircraft.naming.makes import get_public_spelling
+from tailscope.aircraft.naming.model_names import PLACEHOLDER_MAKES
 
 # Owners report the year themselves, so this share at each end of a model's years is ignored.
 YEAR_OUTLIER_SHARE = 0.02
@@ -68,6 +69,16 @@ def find_most_common_variant(fleets: Iterable[Fleet]) -> ModelVariant:
     return max(record_counts, key=record_counts.__getitem__)
 
 
+def omit_conflicting_fields(variant: ModelVariant, fleets: Sequence[Fleet]) -> ModelVariant:
+    """Clear each figure of `variant` that differs among `fleets`."""
+    for fleet in fleets:
+        if fleet.variant.engine_count != variant.engine_count:
+            variant = variant._replace(engine_count="")
+        if fleet.variant.seat_count != variant.seat_count:
+            variant = variant._replace(seat_count="")
+    return variant
+
+
 def build_model_row(fleets: Sequence[Fleet]) -> Row:
     """`fleets` are those of one model."""
     variant = find_most_common_variant(fleets)
@@ -75,6 +86,9 @@ def build_model_row(fleets: Sequence[Fleet]) -> Row:
     marketing_name = design.marketing_name if design else None
     if marketing_name and marketing_name.upper() in variant.model.upper():
         marketing_name = None
+    configuration = design.configuration if design else infer_configuration(variant)
+    if variant.make in PLACEHOLDER_MAKES:
+        variant = omit_conflicting_fields(variant, fleets)
     years = sorted([year for fleet in fleets for year in fleet.years if year])
     engine_codes = [code for fleet in fleets for code in fleet.engine_codes if code]
     outlier_count = int(len(years) * YEAR_OUTLIER_SHARE)
@@ -84,7 +98,7 @@ def build_model_row(fleets: Sequence[Fleet]) -> Row:
         "model": variant.model,
         "marketing_name": marketing_name,
         "family": design.family if design else None,
-        "configuration": design.configuration if design else infer_configuration(variant),
+        "configuration": configuration,
         "certification": variant.certification,
         "aircraft_type": codes.AIRCRAFT_TYPES.get(variant.aircraft_type, "other"),
         "engine_type": codes.ENGINE_TYPES.get(variant.engine_type),

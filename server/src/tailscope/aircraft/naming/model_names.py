@@ -11,6 +11,8 @@ from tailscope.aircraft.naming.makes import find_listed_make, format_company_nam
 HOMEBUILT_MAKE = "Homebuilt"
 # For an aircraft that is not amateur-built, but whose maker may be an individual.
 UNLISTED_MAKE = "Unlisted make"
+# Under these makes, unrelated aircraft can have the same model name, such as "Special".
+PLACEHOLDER_MAKES = (HOMEBUILT_MAKE, UNLISTED_MAKE)
 UNNAMED_MODEL = "aircraft"
 NAME_WORD_PATTERN = re.compile(r"[A-Z0-9]{3,}")
 # A military or marketing designation, which the column's width can cut short: "95-B55 (T42A)".

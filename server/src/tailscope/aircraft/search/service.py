@@ -9,7 +9,7 @@ from sqlalchemy.orm import Session
 from tailscope.aircraft.identifiers import build_model_id, normalize_designator, split_words
 from tailscope.aircraft.models import AircraftModel, ModelCode, Registration
 from tailscope.aircraft.naming.makes import find_listed_make
-from tailscope.aircraft.naming.model_names import HOMEBUILT_MAKE, UNLISTED_MAKE, name_factory_model
+from tailscope.aircraft.naming.model_names import PLACEHOLDER_MAKES, name_factory_model
 from tailscope.aircraft.responses import get_effective_status, summarize_model
 from tailscope.aircraft.schemas import ModelSummary, RegistrationSummary
 from tailscope.aircraft.search.model_index import ModelIndex
@@ -19,7 +19,7 @@ from tailscope.datasets.cache import DatasetCache
 
 # A one-off homebuilt is found by its tail number only: there are thousands, with arbitrary names.
 IS_SEARCHABLE = case(
-    (AircraftModel.make.in_([HOMEBUILT_MAKE, UNLISTED_MAKE]), AircraftModel.registration_count > 1),
+    (AircraftModel.make.in_(PLACEHOLDER_MAKES), AircraftModel.registration_count > 1),
     (AircraftModel.certification == "type_certificated", True),
     else_=AircraftModel.registration_count > 0,
 )
