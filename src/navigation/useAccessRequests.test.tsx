@@ -7,6 +7,7 @@ import { AccountContext, useRequirePaidTier, useRequireSignIn } from '@/core/acc
 import { useAccessCompletion } from '@/core/accounts/useAccessCompletion';
 import { Button } from '@/ui/Button';
 import { Sheet } from '@/ui/Sheet';
+import { ToastProvider } from '@/ui/Toast';
 import { createAccountServices } from '@test/account';
 import { buildPurchase, buildSession } from '@test/fixtures/accounts';
 
@@ -50,6 +51,7 @@ describe.each([
           </Stack.Navigator>
         </NavigationContainer>
       </AccountContext>,
+      { wrapper: ToastProvider },
     );
     await pressButton('Run');
     return store;

@@ -54,7 +54,9 @@ def test_typed_model_ranks_first(client, query, expected):
 
 
 @pytest.mark.usefixtures("sample_registry")
-@pytest.mark.parametrize("query", ["piper skyhawk", "cessna 173", "%%", "c", " ", "N17", "78 ce"])
+@pytest.mark.parametrize(
+    "query", ["piper skyhawk", "172 piper", "cessna 173", "%%", "c", " ", "N17", "78 ce"]
+)
 def test_query_matches_no_model(client, query):
     assert list_model_ids(client, query) == []
 

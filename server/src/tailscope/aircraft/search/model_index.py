@@ -15,7 +15,7 @@ from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
 from tailscope.aircraft.identifiers import split_words
-from tailscope.aircraft.naming.makes import COMPANY_WORDS
+from tailscope.aircraft.naming.makes import COMPANY_WORDS, find_listed_make
 from tailscope.aircraft.schemas import ModelSummary
 from tailscope.aircraft.search.terms import SEARCH_DATA, build_term_weights, join_term
 
@@ -96,7 +96,8 @@ class ModelIndex:
         yield self._match_words(words), model_year
         yield self._match_corrections(words), model_year
         leading_words = TRAILING_WORDS_PATTERN.sub(r"\1", " ".join(words)).split()
-        yield self._match_words(leading_words), model_year
+        if not any(map(find_listed_make, words[len(leading_words) :])):
+            yield self._match_words(leading_words), model_year
 
     def _match_term(self, term: str, *, allow_prefix: bool) -> Weights:
         weights = dict(self._postings.get(term, {}))
