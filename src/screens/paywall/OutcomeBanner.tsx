@@ -28,7 +28,7 @@ const bannersByOutcome: Record<PurchaseOutcome, ComponentProps<typeof Banner>> =
     tone: 'warning',
     icon: 'cloud-alert-outline',
     title: 'Subscribed, but not unlocked yet',
-    message: 'We couldn’t confirm it with Tailscope. Tap Restore to try again at no charge.',
+    message: 'We couldn’t confirm it with Tailscope. You won’t be charged again.',
   },
   refused: {
     ...failure,

@@ -78,6 +78,18 @@ test('a purchase that the server could not confirm is not reported as failed', a
   expect(await screen.findByText('Subscribed, but not unlocked yet')).toBeVisible();
 });
 
+test('Try again unlocks a purchase that the server could not confirm', async () => {
+  mockServer.onPost('/entitlements').networkError();
+  const user = await openPaywall();
+  await pressButton(user, TRIAL_LABEL);
+  await screen.findByText('Subscribed, but not unlocked yet');
+  mockServer.onPost('/entitlements').reply(200, { token: 'new-token', tier: 'trial' });
+
+  await pressButton(user, 'Try again');
+
+  expect(await screen.findByText('Tailscope Pro trial')).toBeVisible();
+});
+
 test('a refused receipt is reported, and the used trial is no longer offered', async () => {
   mockServer.onPost('/entitlements').reply(422, { code: 'receipt_refused' });
 

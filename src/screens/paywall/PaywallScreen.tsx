@@ -3,12 +3,11 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { LegalLinks } from '@/components/LegalLinks';
-import { describeOffer, getSavingPercent } from '@/core/accounts/plans';
+import { getSavingPercent } from '@/core/accounts/plans';
 import { usePlansQuery, useStoreMutation } from '@/core/accounts/queries';
 import { useAccessCompletion } from '@/core/accounts/useAccessCompletion';
-import type { Plan, PlanId } from '@/core/services/billing';
-import { Button, TextButton } from '@/ui/Button';
+import type { PlanId } from '@/core/services/billing';
+import { TextButton } from '@/ui/Button';
 import { Hero } from '@/ui/Hero';
 import { IconButton } from '@/ui/IconButton';
 import { Logo } from '@/ui/Logo';
@@ -17,6 +16,7 @@ import { Column } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 import { createStyles, spacing } from '@/ui/theme';
 
+import { Offer } from './Offer';
 import { OutcomeBanner } from './OutcomeBanner';
 import { PlanOption } from './PlanOption';
 import { PlansPlaceholder } from './PlansPlaceholder';
@@ -43,24 +43,15 @@ export function PaywallScreen(): ReactNode {
 
   const plans = plansQuery.data ?? [];
   const selectedPlan = plans.find(({ id }) => id === selectedPlanId) ?? plans[0];
-  const pendingKind = storeMutation.isPending ? storeMutation.variables.kind : null;
-  const offer = selectedPlan ? (
-    <Offer
-      plan={selectedPlan}
-      isPurchasing={pendingKind === 'purchase'}
-      disabled={storeMutation.isPending}
-      onPurchase={() => storeMutation.mutate({ kind: 'purchase', planId: selectedPlan.id })}
-    />
-  ) : (
-    <LegalLinks />
-  );
+  const isRestoring = storeMutation.isPending && storeMutation.variables.kind === 'restore';
+  const offer = <Offer plan={selectedPlan} storeMutation={storeMutation} />;
 
   return (
     <Column fill>
       <Hero style={[styles.header, { paddingTop }]}>
         <IconButton icon="close" label="Close" color="text" onPress={navigation.goBack} />
         <TextButton
-          label={pendingKind === 'restore' ? 'Restoring…' : 'Restore'}
+          label={isRestoring ? 'Restoring…' : 'Restore'}
           disabled={storeMutation.isPending}
           onPress={() => storeMutation.mutate({ kind: 'restore' })}
         />
@@ -105,28 +96,6 @@ export function PaywallScreen(): ReactNode {
         </BottomBar>
       )}
     </Column>
-  );
-}
-
-type OfferProps = { plan: Plan; isPurchasing: boolean; disabled: boolean; onPurchase: () => void };
-
-function Offer({ plan, isPurchasing, disabled, onPurchase }: OfferProps): ReactNode {
-  const { actionLabel, renewalTerms } = describeOffer(plan);
-  return (
-    <>
-      <Button
-        label={isPurchasing ? 'Purchasing…' : actionLabel}
-        isLoading={isPurchasing}
-        disabled={disabled}
-        onPress={onPurchase}
-      />
-      <Column>
-        <Text variant="footnote" color="textSecondary" align="center">
-          {renewalTerms}
-        </Text>
-        <LegalLinks />
-      </Column>
-    </>
   );
 }
 

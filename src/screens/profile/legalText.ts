@@ -18,7 +18,7 @@ export const termsSections: LegalSection[] = [
   },
   {
     heading: 'Classifieds and messages',
-    text: 'Sellers write their own listings. Tailscope doesn’t check them and is not a party to any sale. Market values are asking prices, not appraisals. List only aircraft you may sell, with photos you may use, and don’t post anything false, abusive or unlawful. A reported listing can be hidden or removed.',
+    text: 'Sellers write their own listings. Tailscope only checks a listed tail number against the FAA registry. It doesn’t verify sellers or ownership and is not a party to any sale. Market values are asking prices, not appraisals. List only aircraft you may sell, with photos you may use, and don’t post anything false, abusive or unlawful. A reported listing can be hidden or removed.',
   },
   {
     heading: 'Tailscope Pro',
@@ -65,7 +65,7 @@ export const privacySections: LegalSection[] = [
   },
   {
     heading: 'On this device',
-    text: 'Saved aircraft and listings, reports, equipment choices, recent lookups, radar settings, drafts and unsent messages are kept on this device, even after you sign out or delete your account. Removing the app removes them. Sign out first, because an iPhone can remember your sign-in. What you write in a report is never sent to Tailscope.',
+    text: 'Saved aircraft and listings, reports, equipment choices, recent lookups, radar settings, drafts and unsent messages are kept on this device, even after you sign out or delete your account. Removing the app removes them. Sign out first, because an iPhone can remember your sign-in. Your notes and compliance entries in a report are never sent to Tailscope.',
   },
   {
     heading: 'Deleting your account',
