@@ -63,4 +63,23 @@ test.describe('with location', () => {
 
     await expect(page.getByRole('heading', { name: 'UAL1542' })).toBeVisible();
   });
+
+  test.describe('on a short screen', () => {
+    test.use({ viewport: { width: 320, height: 568 } });
+
+    test.beforeEach(async ({ page }) => {
+      await page.getByRole('button', { name: /UAL1542/ }).click();
+      await expect(page.getByText(/Not matched/)).toBeInViewport({ ratio: 1 });
+    });
+
+    test('the whole scope stays visible above the card', async ({ page }) => {
+      await expect(page.getByTestId('outer-ring')).toBeInViewport({ ratio: 1 });
+    });
+
+    test('closing the card shows the range control again', async ({ page }) => {
+      await page.getByRole('button', { name: 'Close details' }).click();
+
+      await expect(page.getByRole('radio', { name: '10 NM' })).toBeInViewport({ ratio: 1 });
+    });
+  });
 });

@@ -1,4 +1,9 @@
-import { buildTarget, buildTrafficResponse, formatServerTime } from '@test/fixtures/traffic';
+import {
+  buildGroundTarget,
+  buildTarget,
+  buildTrafficResponse,
+  formatServerTime,
+} from '@test/fixtures/traffic';
 
 import { locatedDevice, mockTraffic, turnCompass } from '../support/radar';
 import { captureScreen, expect, failRequests, suspendRequests, test } from '../support/test';
@@ -31,6 +36,10 @@ test.describe('with location', () => {
     await turnCompass(page, 60);
     await captureScreen(page, 'radar-scope');
 
+    await page.keyboard.press('ArrowDown');
+    await captureWhenVisible(page, /Compass may be off/, 'calibration');
+    await page.keyboard.press('ArrowUp');
+
     await page.getByRole('button', { name: 'Show list' }).click();
     await page.getByRole('button', { name: /^N\d/ }).first().click();
     await captureWhenVisible(page, 'Specs and directives', 'list');
@@ -44,11 +53,22 @@ test.describe('with location', () => {
     await captureWhenVisible(page, /filtered out/, 'options');
   });
 
+  test('radar without a position @dense', async ({ page }) => {
+    await page.addInitScript(() => (navigator.geolocation.watchPosition = () => 1));
+    await page.clock.install();
+    await page.goto('/radar');
+    await captureWhenVisible(page, 'Finding your position…', 'locating');
+
+    await page.clock.fastForward(15_000);
+    await captureWhenVisible(page, 'Can’t find your position', 'no-position');
+  });
+
   test('radar feed states @dense', async ({ page, context }) => {
     const staleTime = formatServerTime(-32);
     const targets = [buildTarget({ seenAt: staleTime, groundSpeedKt: 96, bearingDeg: 320 })];
     const states = [
       ['empty', /No traffic reported/, {}],
+      ['all-hidden', '1 aircraft hidden', { targets: [buildGroundTarget()] }],
       ['delayed', 'Traffic is delayed', { feedStatus: 'delayed', updatedAt: staleTime, targets }],
       ['unavailable', 'Traffic is unavailable', { feedStatus: 'unavailable', updatedAt: null }],
     ];

@@ -16,6 +16,13 @@ from tailscope.traffic.airports import MAX_RESULT_COUNT, find_airports
         ("O’Hare", "ORD"),
         ("ohare", "ORD"),
         ("oshkosh, wisconsin", "OSH"),
+        ("austin, tx", "AUS"),
+        ("Portland ME", "PWM"),
+        ("saint louis", "STL"),
+        ("Ft. Lauderdale", "FLL"),
+        ("denver intl", "DEN"),
+        ("jfk airport", "JFK"),
+        ("MLH", "MLH"),
     ],
 )
 def test_first_result(query, expected):
@@ -24,6 +31,10 @@ def test_first_result(query, expected):
 
 def test_faa_identifier_precedes_the_same_iata_code():
     assert [airport.identifier for airport in find_airports("HND")] == ["HND", "RJTT"]
+
+
+def test_city_precedes_the_state_of_the_same_name():
+    assert {"JFK", "LGA"} <= {airport.identifier for airport in find_airports("new york")[:3]}
 
 
 @pytest.mark.parametrize("query", ["", " - ", "qqqqzz"])

@@ -6,7 +6,12 @@ import { useReducedMotion, type SharedValue } from 'react-native-reanimated';
 import type { RangeNm } from '@/core/traffic/filters';
 import type { Position } from '@/core/traffic/geometry';
 import { layOutLabels, type Label } from '@/core/traffic/labelLayout';
-import { findTappedMarker, projectMarkers, type Marker } from '@/core/traffic/projection';
+import {
+  findTappedMarker,
+  markerSizeByRange,
+  projectMarkers,
+  type Marker,
+} from '@/core/traffic/projection';
 import type { TargetEstimate } from '@/core/traffic/tracking';
 
 import { CompassRose, ROSE_WIDTH } from './CompassRose';
@@ -21,7 +26,6 @@ export const SCOPE_UPDATE_INTERVAL_MS = 1_000;
 const MAX_ANIMATED_RANGE_NM = 10;
 /** Labels can cover the ticks of the rose, but not its text. */
 const LABEL_OVERHANG = 10;
-const markerSizeByRange: Record<RangeNm, number> = { 5: 20, 10: 18, 25: 14, 50: 11 };
 
 type RadarScopeProps = {
   size: number;
@@ -87,7 +91,7 @@ export function RadarScope(props: RadarScopeProps): ReactNode {
       >
         <ScopeFace size={size} radius={radius} rangeNm={rangeNm} hasHeading={headingDeg !== null} />
         {/* The key prevents a transition between the positions of two different scales. */}
-        <RotatingLayer key={rangeNm} rotationDeg={rotationDeg}>
+        <RotatingLayer key={radius / rangeNm} rotationDeg={rotationDeg}>
           <CompassRose size={size} radius={radius} rotationDeg={rotationDeg} />
           <TargetTrails size={size} markers={markers} />
           {sortById(markers, (marker) => marker.id).map((marker) => (

@@ -11,12 +11,13 @@ jest.mock('react-native-reanimated', () => ({
 }));
 jest.useFakeTimers();
 
+const PREVIOUS_HEADING_DEG = 200;
 const subscription = { remove: jest.fn() };
 
 async function renderCompass(Compass, attitude = { yaw: 0, pitch: 0, roll: 0 }) {
   watchHeadingAsync.mockResolvedValue(subscription);
   useAnimatedSensor.mockReturnValue({ sensor: makeMutable(attitude) });
-  const props = { headingDeg: makeMutable(null), onCalibrationChange: jest.fn() };
+  const props = { headingDeg: makeMutable(PREVIOUS_HEADING_DEG), onCalibrationChange: jest.fn() };
   const { unmount } = await render(<Compass {...props} />);
   return { ...props, unmount };
 }
@@ -53,6 +54,7 @@ describe.each([
     watchHeadingAsync.mockRejectedValueOnce(new Error('Location permission is required'));
 
     const { headingDeg } = await renderCompass(Compass);
+    await act(() => jest.advanceTimersByTime(100));
 
     expect(headingDeg.get()).toBeNull();
   });

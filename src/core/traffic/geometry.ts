@@ -5,6 +5,7 @@ export type Point = { x: number; y: number };
 
 const EARTH_RADIUS_NM = 3440.065;
 export const RADIANS_PER_DEGREE = Math.PI / 180;
+export const NM_PER_DEGREE = EARTH_RADIUS_NM * RADIANS_PER_DEGREE;
 
 /** Returns the equivalent angle in [0, 360). */
 export function normalizeDegrees(angleDeg: number): number {

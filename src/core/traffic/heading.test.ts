@@ -86,9 +86,9 @@ test.each([
 });
 
 test.each([
-  [74, 62, '12 o’clock'],
-  [350, 0, '12 o’clock'],
-  [20, 290, '3 o’clock'],
+  [74, 62, '12\u00a0o’clock'],
+  [350, 0, '12\u00a0o’clock'],
+  [20, 290, '3\u00a0o’clock'],
 ])('the bearing %d at the heading %d is %s', (bearingDeg, headingDeg, expected) => {
   expect(formatClockPosition(bearingDeg, headingDeg)).toBe(expected);
 });

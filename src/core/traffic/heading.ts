@@ -47,5 +47,5 @@ export function formatDirection(directionDeg: number): string {
 }
 
 export function formatClockPosition(bearingDeg: number, headingDeg: number): string {
-  return `${Math.round(normalizeDegrees(bearingDeg - headingDeg) / 30) || 12} o’clock`;
+  return `${Math.round(normalizeDegrees(bearingDeg - headingDeg) / 30) || 12}\u00a0o’clock`;
 }

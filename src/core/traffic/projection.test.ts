@@ -1,4 +1,11 @@
-import { buildTarget, CENTER, trackTargets } from '@test/fixtures/traffic';
+import {
+  buildTarget,
+  buildTrafficResponse,
+  CENTER,
+  formatServerTime,
+  trackResponses,
+  trackTargets,
+} from '@test/fixtures/traffic';
 
 import { defaultFilter, filterTraffic } from './filters';
 import { findTappedMarker, getScreenPoint, projectMarkers } from './projection';
@@ -23,6 +30,24 @@ test.each(LATITUDES)(
       x: expect.closeTo(0),
       y: expect.closeTo(-RADIUS),
     });
+  },
+);
+
+test.each([CENTER, { lat: 64.8, lon: -147.9 }, { lat: 52, lon: 179.9 }])(
+  'around %j, the trail of a stationary target 24 NM away is within 1.5 pt of its marker',
+  (center) => {
+    const target = buildTarget({ center, bearingDeg: 45, distanceNm: 24 });
+    const responses = [-10, 0].map((seconds) =>
+      buildTrafficResponse([{ ...target, seenAt: formatServerTime(seconds) }]),
+    );
+
+    const [{ point, trail }] = projectMarkers(trackResponses(responses, { center }), {
+      center,
+      rangeNm: 25,
+      radius: RADIUS,
+    });
+
+    expect(Math.hypot(trail[0].x - point.x, trail[0].y - point.y)).toBeLessThan(1.5);
   },
 );
 

@@ -1,9 +1,11 @@
 import type { TrafficTarget } from '@/core/api/generated';
 
+import type { RangeNm } from './filters';
 import {
-  computeBearingDeg,
-  computeDistanceNm,
   convertPolarToPoint,
+  NM_PER_DEGREE,
+  normalizeSignedDegrees,
+  RADIANS_PER_DEGREE,
   rotatePoint,
   type Point,
   type Position,
@@ -15,6 +17,8 @@ const MAX_VECTOR_LENGTH = 44;
 /** At a longer range a trail is hardly longer than its marker. */
 const MAX_TRAIL_RANGE_NM = 25;
 const MAX_TAP_DISTANCE = 32;
+
+export const markerSizeByRange: Record<RangeNm, number> = { 5: 20, 10: 18, 25: 14, 50: 11 };
 
 export type ScopeGeometry = { center: Position; rangeNm: number; radius: number };
 
@@ -33,10 +37,15 @@ export function projectMarkers(
   { center, rangeNm, radius }: ScopeGeometry,
 ): Marker[] {
   const pointsPerNm = radius / rangeNm;
+  const pointsPerLatDegree = pointsPerNm * NM_PER_DEGREE;
+  const pointsPerLonDegree = pointsPerLatDegree * Math.cos(center.lat * RADIANS_PER_DEGREE);
 
-  function projectPosition(position: Position): Point {
-    const distance = computeDistanceNm(center, position) * pointsPerNm;
-    return convertPolarToPoint(computeBearingDeg(center, position), distance);
+  // Equirectangular, which needs no trigonometry per dot. The error at 25 NM is about 1 pt.
+  function projectTrailPosition({ lat, lon }: Position): Point {
+    return {
+      x: normalizeSignedDegrees(lon - center.lon) * pointsPerLonDegree,
+      y: (center.lat - lat) * pointsPerLatDegree,
+    };
   }
 
   function computeVectorLength({ groundSpeedKt, trackDeg }: TrafficTarget, point: Point): number {
@@ -55,7 +64,7 @@ export function projectMarkers(
       id: estimate.target.icao24,
       estimate,
       point,
-      trail: trail.map(projectPosition).filter(({ x, y }) => Math.hypot(x, y) <= radius),
+      trail: trail.map(projectTrailPosition).filter(({ x, y }) => Math.hypot(x, y) <= radius),
       vectorLength: computeVectorLength(estimate.target, point),
     };
   });

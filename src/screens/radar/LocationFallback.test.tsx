@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location';
 
 import { mockServer } from '@test/mockServer';
-import { listTrafficRequests, renderRadar } from '@test/radar';
+import { advanceTime, listTrafficRequests, renderRadar } from '@test/radar';
 
 jest.mock('expo-location');
+jest.useFakeTimers();
 
 const permission = { granted: false, canAskAgain: true };
 const airport = {
@@ -20,6 +21,9 @@ async function selectAirport(user) {
   await user.type(await screen.findByLabelText('Airport'), 'kpao');
   await user.press(await screen.findByRole('button', { name: /Palo Alto Airport/ }));
   await screen.findByText(/^Live/);
+  // The worklets mock schedules with setTimeout(0), which fake timers delay by 1 ms inside a tick.
+  // An unmount in that millisecond would unregister the frame callback before its registration.
+  await advanceTime(1);
 }
 
 test('an airport centers a north-up scope', async () => {

@@ -1,5 +1,6 @@
 import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
+import { watchPositionAsync } from 'expo-location';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -92,9 +93,31 @@ describe('scope', () => {
     );
 
     expect(screen.getByRole('heading', { name: 'N12345' })).toBeVisible();
-    for (const text of ['-175 ft', 'Press. alt.', '122 kt', '0.3 NM', '090°']) {
+    for (const text of ['-175 ft', 'Press. alt.', '122 kt', '0.3 NM', '090 °T']) {
       expect(screen.getByText(text)).toBeVisible();
     }
+  });
+
+  test.each([
+    ['with a card open', /N12345/],
+    ['in the list', 'Show list'],
+  ])('the calibration hint is shown %s', async (_description, buttonName) => {
+    const { user, compass } = await renderLiveRadar();
+    await user.press(screen.getByRole('button', { name: buttonName }));
+
+    await act(() => {
+      compass.props.headingDeg.set(90);
+      compass.props.onCalibrationChange(true);
+    });
+
+    expect(await screen.findByText(/Compass may be off/)).toBeVisible();
+  });
+
+  test('a row spells out its units for screen readers', async () => {
+    await renderLiveRadar();
+
+    expect(screen.getByLabelText('4.0 nautical miles')).toBeVisible();
+    expect(screen.getByLabelText('bearing 090 true')).toBeVisible();
   });
 
   test('a private target has no registry link', async () => {
@@ -198,7 +221,6 @@ describe('polling', () => {
 
     expect(await screen.findByText('Traffic is unavailable')).toBeVisible();
     expect(screen.queryByText(/No traffic|0 airborne/)).toBeNull();
-    expect(screen.queryByLabelText(/0 aircraft/)).toBeNull();
   });
 
   test('the error stays on screen while the next poll is in flight', async () => {
@@ -230,3 +252,20 @@ test('the airport field appears if there is no position after 15 s', async () =>
   expect(screen.getByText('Can’t find your position')).toBeVisible();
   expect(screen.getByLabelText('Airport')).toBeVisible();
 });
+
+test.each([
+  [1, true],
+  [6, false],
+])(
+  'after %d min in the background, the previous position is used: %s',
+  async (minutes, expected) => {
+    const { positionSubscription } = await renderLiveRadar();
+    await act(() => focusManager.setFocused(false));
+    jest.setSystemTime(Date.now() + minutes * 60_000);
+    watchPositionAsync.mockResolvedValue(positionSubscription);
+
+    await act(() => focusManager.setFocused(true));
+
+    expect(screen.queryByLabelText(/^Radar scope/) !== null).toBe(expected);
+  },
+);

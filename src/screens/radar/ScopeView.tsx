@@ -1,74 +1,101 @@
-import { useRef, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View, type ScrollViewInstance } from 'react-native';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, type ScrollViewInstance } from 'react-native';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { RadarScope } from '@/components/radar/RadarScope';
+import type { RangeNm } from '@/core/traffic/filters';
 import type { Position } from '@/core/traffic/geometry';
-import { Banner } from '@/ui/Banner';
 import { CardList } from '@/ui/Card';
+import { ListSkeleton } from '@/ui/Skeleton';
 import { Column } from '@/ui/Stack';
 import { spacing } from '@/ui/theme';
 
 import { AltitudeLegend } from './AltitudeLegend';
-import { NoTargets } from './NoTargets';
 import { TargetDetails } from './TargetDetails';
 import { TargetRow } from './TargetRow';
 import type { TrafficListProps } from './TrafficList';
 import { useScopeSize } from './useScopeSize';
 
 const NEAREST_ROW_COUNT = 2;
+/** The scope shrinks at most to this size to fit above the card. */
+const MIN_FITTED_SIZE = 200;
+
+function NearestTargets({ traffic, headingDeg, onSelect }: TrafficListProps): ReactNode {
+  const targets = traffic.visibleTargets.slice(0, NEAREST_ROW_COUNT);
+  if (targets.length === 0 && traffic.feed.status === 'loading') {
+    return <ListSkeleton rowCount={NEAREST_ROW_COUNT} hasIcons />;
+  }
+  return (
+    <CardList>
+      {targets.map((estimate) => (
+        <TargetRow
+          key={estimate.target.icao24}
+          estimate={estimate}
+          headingDeg={headingDeg}
+          onSelect={onSelect}
+        />
+      ))}
+    </CardList>
+  );
+}
 
 type ScopeViewProps = TrafficListProps & {
   center: Position;
+  rangeNm: RangeNm;
   rotationDeg: SharedValue<number>;
-  needsCalibration: boolean;
+  /** On a short screen, these scroll out of view while a card is open. */
+  controls: ReactNode;
 };
 
 /** The scope, above the selected target's card or the nearest targets. */
-export function ScopeView({ traffic, needsCalibration, ...scopeProps }: ScopeViewProps): ReactNode {
-  const { rangeNm, headingDeg, selectedId, onSelect } = scopeProps;
-  const size = useScopeSize();
-  const scrollView = useRef<ScrollViewInstance>(null);
+export function ScopeView({ traffic, controls, ...scopeProps }: ScopeViewProps): ReactNode {
+  const { headingDeg, selectedId, onSelect } = scopeProps;
   const targets = traffic.visibleTargets;
   const selected = targets.find(({ target }) => target.icao24 === selectedId);
+  const isCardOpen = selected !== undefined;
+
+  const fullSize = useScopeSize();
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [panelHeight, setPanelHeight] = useState(0);
+  const fittedSize = Math.max(Math.floor(viewportHeight - panelHeight), MIN_FITTED_SIZE);
+  const size = isCardOpen ? Math.min(fullSize, fittedSize) : fullSize;
+
+  const scrollView = useRef<ScrollViewInstance>(null);
+  useEffect(() => {
+    if (!isCardOpen) scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [isCardOpen]);
+
+  // The resize of the scope would interrupt an animated scroll.
+  function scrollToCard(): void {
+    if (isCardOpen) scrollView.current?.scrollToEnd({ animated: false });
+  }
 
   return (
-    <ScrollView ref={scrollView} alwaysBounceVertical={false}>
+    <ScrollView
+      ref={scrollView}
+      alwaysBounceVertical={false}
+      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      onContentSizeChange={scrollToCard}
+    >
+      {controls}
       <RadarScope {...scopeProps} size={size} targets={targets} />
-      <Column gap="sm" style={styles.panel}>
+      <Column
+        gap="sm"
+        style={styles.panel}
+        onLayout={({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height)}
+      >
         {selected ? (
-          // On a short screen the card opens below the visible area.
-          <View key={selectedId} onLayout={() => scrollView.current?.scrollToEnd()}>
-            <CardList>
-              <TargetDetails
-                estimate={selected}
-                headingDeg={headingDeg}
-                onClose={() => onSelect(null)}
-              />
-            </CardList>
-          </View>
+          <CardList>
+            <TargetDetails
+              estimate={selected}
+              headingDeg={headingDeg}
+              onClose={() => onSelect(null)}
+            />
+          </CardList>
         ) : (
           <>
             <AltitudeLegend />
-            {needsCalibration && headingDeg !== null && (
-              <Banner
-                tone="warning"
-                icon="compass-outline"
-                title="The compass may be off"
-                message="Move your phone in a figure eight, away from metal."
-              />
-            )}
-            {targets.length === 0 && <NoTargets traffic={traffic} rangeNm={rangeNm} />}
-            <CardList>
-              {targets.slice(0, NEAREST_ROW_COUNT).map((estimate) => (
-                <TargetRow
-                  key={estimate.target.icao24}
-                  estimate={estimate}
-                  headingDeg={headingDeg}
-                  onSelect={onSelect}
-                />
-              ))}
-            </CardList>
+            <NearestTargets {...scopeProps} traffic={traffic} />
           </>
         )}
       </Column>

@@ -79,7 +79,7 @@ export function TargetDetails({ estimate, headingDeg, onClose }: TargetDetailsPr
             <Stat label="Speed" value={formatNumber(target.groundSpeedKt)} unit="kt" />
           )}
           <Stat label="Distance" value={formatNumber(distanceNm, 1)} unit="NM" />
-          <Stat label="Bearing" value={`${formatDirection(bearingDeg)}°`} />
+          <Stat label="Bearing" value={formatDirection(bearingDeg)} unit="°T" />
         </StatRow>
       </Column>
       <Divider />

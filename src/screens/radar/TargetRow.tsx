@@ -26,6 +26,9 @@ type TargetRowProps = {
 
 export function TargetRow({ estimate, headingDeg, onSelect }: TargetRowProps): ReactNode {
   const { target, distanceNm, bearingDeg } = estimate;
+  const distance = formatNumber(distanceNm, 1);
+  const bearing = formatDirection(bearingDeg);
+  const clockPosition = headingDeg === null ? null : formatClockPosition(bearingDeg, headingDeg);
   return (
     <ListRow
       title={formatCallsign(target)}
@@ -50,11 +53,15 @@ export function TargetRow({ estimate, headingDeg, onSelect }: TargetRowProps): R
       }
       trailing={
         <Column align="flex-end">
-          <Text variant="bodyStrong">{formatNumber(distanceNm, 1)} NM</Text>
-          <Text variant="caption" color="textSecondary">
-            {headingDeg === null
-              ? `${formatDirection(bearingDeg)}°T`
-              : formatClockPosition(bearingDeg, headingDeg)}
+          <Text variant="bodyStrong" aria-label={`${distance} nautical miles`}>
+            {distance} NM
+          </Text>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            aria-label={clockPosition ?? `bearing ${bearing} true`}
+          >
+            {clockPosition ?? `${bearing}°T`}
           </Text>
         </Column>
       }

@@ -2,18 +2,16 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { RangeNm } from '@/core/traffic/filters';
 import { CardListItem } from '@/ui/Card';
+import { ListSkeleton } from '@/ui/Skeleton';
 import { spacing } from '@/ui/theme';
 
-import { NoTargets } from './NoTargets';
 import { TargetDetails } from './TargetDetails';
 import { TargetRow } from './TargetRow';
 import type { Traffic } from './useTraffic';
 
 export type TrafficListProps = {
   traffic: Traffic;
-  rangeNm: RangeNm;
   headingDeg: number | null;
   selectedId: string | null;
   onSelect: (id: string | null) => void;
@@ -22,7 +20,6 @@ export type TrafficListProps = {
 /** The visible targets, nearest first. The selected row expands to its details. */
 export function TrafficList({
   traffic,
-  rangeNm,
   headingDeg,
   selectedId,
   onSelect,
@@ -35,7 +32,7 @@ export function TrafficList({
       // Following a row as the order changes would scroll the nearest targets out of view.
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
-      ListEmptyComponent={<NoTargets traffic={traffic} rangeNm={rangeNm} />}
+      ListEmptyComponent={traffic.feed.status === 'loading' ? <ListSkeleton hasIcons /> : null}
       renderItem={({ item, index }) => (
         <CardListItem isFirst={index === 0} isLast={index === targets.length - 1}>
           {item.target.icao24 === selectedId ? (

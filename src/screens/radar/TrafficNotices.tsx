@@ -1,24 +1,18 @@
 import type { ReactNode } from 'react';
 
-import { OFFLINE_TITLE } from '@/components/QueryState';
+import { OfflineBanner } from '@/components/QueryState';
 import { getProblem } from '@/core/api/problem';
 import type { RadarSettings } from '@/db/radarSettings';
 import { Banner } from '@/ui/Banner';
 import { Chip } from '@/ui/Chip';
 import { Row } from '@/ui/Stack';
 
+import { NoTargetsBanner } from './NoTargetsBanner';
 import type { Traffic } from './useTraffic';
 
 function FeedBanner({ traffic: { feed, error, refetch } }: { traffic: Traffic }): ReactNode {
   if (feed.status === 'offline') {
-    return (
-      <Banner
-        tone="neutral"
-        icon="cloud-off-outline"
-        title={OFFLINE_TITLE}
-        message="Traffic resumes when you reconnect."
-      />
-    );
+    return <OfflineBanner message="Traffic resumes when you reconnect." />;
   }
   if (feed.status === 'live' || feed.status === 'loading') return null;
 
@@ -37,10 +31,10 @@ function FeedBanner({ traffic: { feed, error, refetch } }: { traffic: Traffic })
 
 type TrafficNoticesProps = { traffic: Traffic; settings: RadarSettings; onOpenOptions: () => void };
 
-/** Says when the picture is not simply the live traffic around the user. */
+/** Reports a feed failure, an empty scope, an airport center and an active altitude filter. */
 export function TrafficNotices({
   traffic,
-  settings: { airport, hiddenBands },
+  settings: { airport, hiddenBands, rangeNm },
   onOpenOptions,
 }: TrafficNoticesProps): ReactNode {
   const isFiltered = hiddenBands.length > 0;
@@ -48,6 +42,7 @@ export function TrafficNotices({
   return (
     <>
       <FeedBanner traffic={traffic} />
+      <NoTargetsBanner traffic={traffic} rangeNm={rangeNm} />
       {(airport || isFiltered) && (
         <Row wrap gap="sm">
           {airport && <Chip {...chipProps} label={`Around ${airport.identifier}`} />}

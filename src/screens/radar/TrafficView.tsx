@@ -46,7 +46,6 @@ export function TrafficView({
 
   const contentProps = {
     traffic,
-    rangeNm: settings.rangeNm,
     headingDeg,
     selectedId,
     onSelect: (id: string | null) => {
@@ -55,32 +54,42 @@ export function TrafficView({
     },
   };
 
+  const controls = (
+    <Column gap="xs" style={styles.controls}>
+      <SegmentedControl
+        label="Range"
+        segments={rangeSegments}
+        value={settings.rangeNm}
+        onChange={(rangeNm) => updateSettings({ rangeNm })}
+      />
+      <StatusRow traffic={traffic} rotationDeg={rotationDeg} headingDeg={headingDeg} />
+      <TrafficNotices traffic={traffic} settings={settings} onOpenOptions={onOpenOptions} />
+    </Column>
+  );
+
   return (
     <>
       {isVisible && !settings.airport && (
         <Compass headingDeg={sensorHeadingDeg} onCalibrationChange={setNeedsCalibration} />
       )}
-      <Column gap="xs" style={styles.controls}>
-        <SegmentedControl
-          label="Range"
-          segments={rangeSegments}
-          value={settings.rangeNm}
-          onChange={(rangeNm) => updateSettings({ rangeNm })}
-        />
-        <StatusRow traffic={traffic} rotationDeg={rotationDeg} headingDeg={headingDeg} />
-        <TrafficNotices traffic={traffic} settings={settings} onOpenOptions={onOpenOptions} />
-      </Column>
       {isListShown ? (
-        <TrafficList {...contentProps} />
+        <>
+          {controls}
+          <TrafficList {...contentProps} />
+        </>
       ) : (
         <ScopeView
           {...contentProps}
           center={center}
+          rangeNm={settings.rangeNm}
           rotationDeg={rotationDeg}
-          needsCalibration={needsCalibration}
+          controls={controls}
         />
       )}
-      <TrafficFooter response={traffic.latestResponse} />
+      <TrafficFooter
+        response={traffic.latestResponse}
+        needsCalibration={needsCalibration && headingDeg !== null}
+      />
     </>
   );
 }

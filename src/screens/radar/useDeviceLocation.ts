@@ -5,12 +5,14 @@ import {
   requestForegroundPermissionsAsync,
   watchPositionAsync,
 } from 'expo-location';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/core/services';
 import type { Position } from '@/core/traffic/geometry';
 
 const FIRST_POSITION_TIMEOUT_MS = 15_000;
+/** After a longer pause the device can be miles from its last position. */
+const MAX_PAUSE_MS = 5 * 60_000;
 const watchOptions = {
   accuracy: Accuracy.High,
   distanceInterval: 25,
@@ -31,8 +33,10 @@ export type DeviceLocation = {
 function usePosition(isEnabled: boolean): { position: Position | null; hasFailed: boolean } {
   const [position, setPosition] = useState<Position | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
+  const pausedAtMs = useRef(0);
   useEffect(() => {
     if (!isEnabled) return;
+    if (Date.now() - pausedAtMs.current > MAX_PAUSE_MS) setPosition(null);
     const reportFailure = (): void => setHasFailed(true);
     const timer = setTimeout(reportFailure, FIRST_POSITION_TIMEOUT_MS);
     const pendingSubscription = watchPositionAsync(
@@ -45,6 +49,7 @@ function usePosition(isEnabled: boolean): { position: Position | null; hasFailed
       reportFailure,
     ).catch(reportFailure);
     return () => {
+      pausedAtMs.current = Date.now();
       clearTimeout(timer);
       void pendingSubscription.then((subscription) => subscription?.remove());
     };

@@ -1,9 +1,11 @@
 """Finds airports by identifier, name or city in the airportsdata package."""
 
 import re
+import tomllib
 import unicodedata
 from dataclasses import dataclass
 from functools import cache
+from importlib.resources import files
 from itertools import islice
 
 import airportsdata
@@ -11,19 +13,46 @@ import airportsdata
 from tailscope.traffic.schemas import Airport
 
 MAX_RESULT_COUNT = 8
+ABBREVIATIONS = {"FORT": "FT", "INTERNATIONAL": "INTL", "MOUNT": "MT", "SAINT": "ST"}
+SYNONYMS = ABBREVIATIONS | {abbreviation: word for word, abbreviation in ABBREVIATIONS.items()}
+# airportsdata invents an ICAO code with this prefix for an airport that has only an IATA code.
+PLACEHOLDER_ICAO_PREFIX = "_"
+
+
+@dataclass(frozen=True, kw_only=True)
+class SearchEntry:
+    """In both texts, each word is preceded by a space."""
+
+    record: airportsdata.Airport
+    name_and_city_text: str
+    full_text: str
 
 
 @dataclass(frozen=True, kw_only=True)
 class AirportIndex:
     records_by_code: dict[str, list[airportsdata.Airport]]
-    search_texts: list[tuple[str, airportsdata.Airport]]
-    """Each airport's words, each preceded by a space, in the order of the results."""
+    entries: list[SearchEntry]
 
 
 def split_words(text: str) -> list[str]:
     """Return uppercase words without accents or apostrophes, so that "ohare" finds O'Hare."""
     ascii_text = unicodedata.normalize("NFKD", text).encode("ascii", "ignore").decode()
     return re.findall(r"[A-Z0-9]+", ascii_text.upper().replace("'", ""))
+
+
+def join_words(words: list[str]) -> str:
+    return " " + " ".join(words)
+
+
+def build_search_entry(record: airportsdata.Airport, state_code: str) -> SearchEntry:
+    words = split_words(f"{record['name']} {record['city']}")
+    synonyms = [SYNONYMS.get(word, word) for word in words]
+    other_words = split_words(f"{record['subd']} {state_code} {record['lid']} {record['icao']}")
+    return SearchEntry(
+        record=record,
+        name_and_city_text=join_words(words + synonyms),
+        full_text=join_words(words + synonyms + other_words),
+    )
 
 
 def get_sort_key(record: airportsdata.Airport) -> tuple[bool, bool, bool, str]:
@@ -50,11 +79,11 @@ def load_airport_index() -> AirportIndex:
         if len(record["lid"]) == 3:
             records_by_code.setdefault("K" + record["lid"], [record])
 
-    search_texts = []
-    for record in records:
-        words = split_words(f"{record['name']} {record['city']} {record['subd']}")
-        search_texts.append((" " + " ".join(words), record))
-    return AirportIndex(records_by_code=records_by_code, search_texts=search_texts)
+    state_codes = tomllib.loads((files(__package__) / "state_codes.toml").read_text("utf-8"))
+    entries = [
+        build_search_entry(record, state_codes.get(record["subd"], "")) for record in records
+    ]
+    return AirportIndex(records_by_code=records_by_code, entries=entries)
 
 
 def find_airports(query: str) -> list[Airport]:
@@ -63,13 +92,19 @@ def find_airports(query: str) -> list[Airport]:
     if not words:
         return []
     index = load_airport_index()
-    name_matches = index.search_texts
+    matches = index.entries
     for word in words:
-        word_start = " " + word
-        name_matches = [match for match in name_matches if word_start in match[0]]
+        word_start = join_words([word])
+        matches = [entry for entry in matches if word_start in entry.full_text]
+    # "New York" lists the city's airports before the others in the state.
+    phrase = join_words(words)
+    matches = sorted(
+        matches,
+        key=lambda entry: (entry.record["country"] != "US", phrase not in entry.name_and_city_text),
+    )
     records = [
         *index.records_by_code.get("".join(words), []),
-        *(record for _text, record in name_matches[:MAX_RESULT_COUNT]),
+        *(entry.record for entry in matches[:MAX_RESULT_COUNT]),
     ]
     unique_records = {record["icao"]: record for record in records}.values()
     return [convert_airport(record) for record in islice(unique_records, MAX_RESULT_COUNT)]
@@ -78,7 +113,7 @@ def find_airports(query: str) -> list[Airport]:
 def convert_airport(record: airportsdata.Airport) -> Airport:
     region = record["subd"] if record["country"] == "US" else record["country"]
     return Airport(
-        identifier=record["lid"] or record["icao"],
+        identifier=record["lid"] or record["icao"].removeprefix(PLACEHOLDER_ICAO_PREFIX),
         name=record["name"],
         location=", ".join(filter(None, [record["city"], region])),
         lat=record["lat"],

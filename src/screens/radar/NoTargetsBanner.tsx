@@ -3,15 +3,19 @@ import type { ReactNode } from 'react';
 import { RANGES_NM } from '@/core/traffic/filters';
 import { useUpdateRadarSettings } from '@/db/radarSettings';
 import { Banner } from '@/ui/Banner';
-import { ListSkeleton } from '@/ui/Skeleton';
 
 import type { Traffic } from './useTraffic';
 
 /** Explains why no target is visible. A feed failure has its own banner, so it renders nothing. */
-export function NoTargets({ traffic, rangeNm }: { traffic: Traffic; rangeNm: number }): ReactNode {
+export function NoTargetsBanner({
+  traffic,
+  rangeNm,
+}: {
+  traffic: Traffic;
+  rangeNm: number;
+}): ReactNode {
   const updateSettings = useUpdateRadarSettings();
-  if (traffic.feed.status === 'loading') return <ListSkeleton rowCount={2} hasIcons />;
-  if (traffic.feed.status !== 'live') return null;
+  if (traffic.feed.status !== 'live' || traffic.visibleTargets.length > 0) return null;
 
   const hiddenCount = traffic.airborneCount + traffic.groundCount;
   if (hiddenCount > 0) {
