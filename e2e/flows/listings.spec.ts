@@ -59,7 +59,7 @@ test('a draft survives a restart and an interrupted publish, and is then sold', 
   await fillListingForm(page);
   await addPhotos(page, 2);
 
-  // The server publishes the listing, and its reply is lost.
+  // The server stores the listing's fields, and its reply is lost.
   await page.route(
     `${SERVER_URL}/listings/*`,
     async (route) => {
@@ -79,6 +79,26 @@ test('a draft survives a restart and an interrupted publish, and is then sold', 
   expect(await (await seller.sendRequest('GET', '/me/listings')).json()).toMatchObject([
     { state: 'sold', modelId: 'cessna-172n', priceUsd: 85_000, totalTimeHr: 4312.6, photoCount: 2 },
   ]);
+});
+
+test('a listing whose publication reply is lost is shown once, and the next one starts empty', async ({
+  page,
+  createUser,
+}) => {
+  await signIn(page, (await createUser()).account);
+  await page.goto('/listing-editor');
+  await fillListingForm(page);
+  await addPhotos(page, 1);
+  await page.route(`${SERVER_URL}/listings/*`, async (route) => {
+    const response = await route.fetch();
+    await (route.request().postDataJSON()?.state ? route.abort() : route.fulfill({ response }));
+  });
+
+  await page.getByRole('button', { name: 'Publish' }).click();
+
+  await expect(page.getByRole('button', { name: 'Mark sold' })).toHaveCount(1);
+  await page.getByRole('button', { name: 'New listing' }).click();
+  await expect(page.getByLabel('Asking price')).toHaveValue('');
 });
 
 test('acceptance check 9: publishing without a photo is blocked', async ({ page }) => {

@@ -117,6 +117,13 @@ test('my listings @dense', async ({ page, createUser }) => {
   await captureWithText(page, 'Total time', 'listing-own-draft');
   await pressButton(page, 'Edit');
   await captureWithText(page, 'Cover', 'listing-editor-existing');
+  await page.getByLabel('Model', { exact: true }).fill('Skyhawk');
+  await expect(page.getByText('Draft saved on this device')).toBeVisible();
+  await page.goto('/my-listings');
+  await captureWithText(page, 'Unpublished changes', 'my-listings-changes');
+  await page.goto(`/listings/${await seller.publishListing({ model: 'Skyhawk' })}`);
+  await page.getByText('Ask the seller for the tail number').scrollIntoViewIfNeeded();
+  await captureWithText(page, 'We can’t tell the exact model', 'listing-unknown-variant');
 });
 
 test('saved listings @dense', async ({ page, createUser }) => {

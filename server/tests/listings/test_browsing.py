@@ -9,7 +9,7 @@ from tests.listings.factories import create_listing
 @pytest.fixture
 def listings(session, clock):
     """Four active listings, newest first, and two that are not for sale."""
-    create_model(session, "Cessna", "172N", family="Cessna 172")
+    create_model(session, "Cessna", "172N", family="Cessna 172", marketing_name="Skyhawk")
     create_model(session, "Cessna", "172S", family="Cessna 172")
     create_model(session, "Piper", "PA-28-181", family="Piper PA-28")
     create_listing(session, state="sold")
@@ -110,6 +110,13 @@ def test_facets_count_active_listings(client, listings):
         ("Special", False, 1),
         ("PA-28-181", False, 1),
     ]
+
+
+def test_only_a_model_facet_has_a_marketing_name(client, listings):
+    facets = client.get("/listings/facets").json()
+
+    cessna_facets = [facets["makes"][0], *facets["models"][:2]]
+    assert [facet["marketingName"] for facet in cessna_facets] == [None, None, "Skyhawk"]
 
 
 def test_summaries_omit_listings_that_are_not_public(client, session):

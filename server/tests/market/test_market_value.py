@@ -1,8 +1,9 @@
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import select, text
 
+from tailscope.market.models import MarketRevision
 from tests.listings.factories import SELLER_EMAIL, create_listing
 
 pytestmark = pytest.mark.usefixtures("comparables")
@@ -114,7 +115,7 @@ def test_a_name_of_several_models_gives_their_family(client):
     assert get_value(client, model="Skyhawk")["family"]["comparableCount"] == 3
 
 
-@pytest.mark.parametrize("model", ["Skyhawk", "172M Penn Yan conversion"])
+@pytest.mark.parametrize("model", ["Skyhawk", "Skyhawk Penn Yan conversion"])
 def test_an_unresolved_listing_counts_toward_its_family(client, session, model):
     create_listing(session, model=model)
 
@@ -153,6 +154,10 @@ def test_reports_whether_samples_are_included(client, session):
     [
         "UPDATE listings SET state = 'removed' WHERE price_usd = 80000",
         "UPDATE listings SET model_key = '172M' WHERE price_usd = 80000",
+        "UPDATE listings SET make_key = 'PIPER' WHERE price_usd = 80000",
+        "UPDATE listings SET year = 1999 WHERE price_usd = 80000",
+        "UPDATE listings SET price_usd = 1 WHERE price_usd = 80000",
+        "UPDATE listings SET tail_number = 'N1' WHERE price_usd < 120000",
         "DELETE FROM listings WHERE price_usd = 80000",
     ],
 )
@@ -163,6 +168,15 @@ def test_a_change_in_sql_invalidates_the_cache(client, session, statement):
     session.commit()
 
     assert get_value(client)["comparableCount"] == 2
+
+
+def test_a_change_to_an_uncached_column_keeps_the_revision(session):
+    revision_query = select(MarketRevision.revision)
+    expected_revision = session.scalar(revision_query)
+
+    session.execute(text("UPDATE listings SET location = 'Ocala', updated_at = updated_at"))
+
+    assert session.scalar(revision_query) == expected_revision
 
 
 def test_account_deletion_invalidates_the_cache(client, sign_in):

@@ -35,6 +35,19 @@ def test_the_most_extreme_outlier_is_excluded_first():
     assert (estimate.median_usd, estimate.high_usd) == (100_000, 108_000)
 
 
+def test_an_outlier_is_measured_against_the_reported_median():
+    estimate = estimate_price([5_000, 5_000, 21_000, 100_000, 110_000, 120_000, 130_000])
+
+    assert (estimate.comparable_count, estimate.median_usd) == (4, 115_000)
+
+
+@given(sorted_prices)
+def test_an_outlier_is_counted_only_among_three_comparables(prices_usd):
+    estimate = estimate_price(prices_usd)
+
+    assert estimate.comparable_count == 3 or not estimate.includes_outlier
+
+
 @given(sorted_prices, st.integers(1, 99))
 def test_percentiles_equal_those_of_the_standard_library(prices_usd, percent):
     expected = statistics.quantiles(prices_usd, n=100, method="inclusive")[percent - 1]

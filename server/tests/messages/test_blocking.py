@@ -56,3 +56,13 @@ def test_retry_of_a_message_stored_before_the_block_succeeds(buyer, seller, thre
     seller.block_user(thread_id)
 
     assert buyer.send_message(thread_id, client_id=client_id).json() == expected_message
+
+
+def test_blocks_and_unblocks_share_a_rate_limit_per_user(buyer, seller, thread_id):
+    for _ in range(50):
+        seller.block_user(thread_id).raise_for_status()
+        seller.unblock_user(thread_id).raise_for_status()
+
+    assert seller.block_user(thread_id).status_code == 429
+    assert seller.unblock_user(thread_id).status_code == 429
+    assert buyer.block_user(thread_id).status_code == 204

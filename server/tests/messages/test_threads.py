@@ -124,3 +124,10 @@ def test_account_deletion_keeps_other_buyers_threads(buyer, third_user, seller, 
     buyer.send_request("DELETE", "/me")
 
     assert [thread["id"] for thread in seller.list_threads()] == [other_thread_id]
+
+
+def test_opening_threads_is_rate_limited_per_user(buyer, third_user, listing):
+    statuses = [buyer.open_thread(listing).status_code for _ in range(201)]
+
+    assert statuses == [200] * 200 + [429]
+    assert third_user.open_thread(listing).status_code == 200

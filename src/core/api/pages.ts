@@ -8,9 +8,20 @@ export function listUniqueItems<Item extends { id: string | number }>({
   return [...new Map(items.map((item) => [item.id, item])).values()];
 }
 
-export type Paging = Pick<UseInfiniteQueryResult, 'hasNextPage' | 'isFetching' | 'fetchNextPage'>;
+export type Paging = Pick<
+  UseInfiniteQueryResult,
+  'hasNextPage' | 'isFetching' | 'isRefetching' | 'fetchNextPage'
+>;
 
-/** Does nothing during a refetch, which fetchNextPage would cancel. */
-export function loadNextPage({ hasNextPage, isFetching, fetchNextPage }: Paging): void {
-  if (hasNextPage && !isFetching) void fetchNextPage();
+/** Waits for a refetch in progress, which by default fetchNextPage would cancel. */
+export async function loadNextPage({
+  hasNextPage,
+  isRefetching,
+  fetchNextPage,
+}: Paging): Promise<void> {
+  if (!hasNextPage) return;
+  // With this option, a call during any fetch only awaits that fetch.
+  const options = { cancelRefetch: false };
+  if (isRefetching) await fetchNextPage(options);
+  await fetchNextPage(options);
 }

@@ -1,6 +1,7 @@
 import {
   createRangeSchema,
   describeRange,
+  filterFacetsByMake,
   parseFilters,
   rangeFilters,
   searchFacets,
@@ -27,8 +28,22 @@ test('an invalid limit in a deep link is ignored', () => {
   expect(parseFilters({ minYear: 'old', maxYear: '1980' })).toEqual({ maxYear: 1980 });
 });
 
-test('searching the options ignores case, spaces and dashes', () => {
-  const archer = { make: 'Piper', model: 'PA-28-181' };
+const facets = [
+  { make: 'Piper', model: 'PA-28-181', marketingName: 'Archer' },
+  { make: 'Beech', model: 'A36', marketingName: 'Bonanza' },
+  { make: 'Bell', model: '206B', marketingName: null },
+  { make: 'Bellanca', model: '17-30A', marketingName: null },
+];
 
-  expect(searchFacets([archer, { make: 'Cessna', model: '172N' }], 'piper pa28')).toEqual([archer]);
+test.each([
+  ['piper pa28', ['PA-28-181']],
+  ['Beechcraft', ['A36']],
+  ['bonanza a36 ', ['A36']],
+  ['beech58', []],
+])('searching the options for %j finds %j', (searchText, expectedModels) => {
+  expect(searchFacets(facets, searchText).map(({ model }) => model)).toEqual(expectedModels);
+});
+
+test('a make excludes the models of a make that contains its name', () => {
+  expect(filterFacetsByMake(facets, 'bell')).toMatchObject([{ model: '206B' }]);
 });

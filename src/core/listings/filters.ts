@@ -77,16 +77,33 @@ export function describeRange(filter: RangeFilter, params: ListListingsParams): 
   return max ? `Up to ${max}` : null;
 }
 
-export function describeFacet({ make, model, isFamily }: ListingFacet): string {
-  if (model === null) return make;
-  return isFamily ? `${make} ${model}, all variants` : `${make} ${model}`;
+function getFacetName({ make, model, marketingName }: ListingFacet): string {
+  return [make, model, marketingName].filter(Boolean).join(' ');
+}
+
+export function describeFacet(facet: ListingFacet): string {
+  return facet.isFamily ? `${getFacetName(facet)}, all variants` : getFacetName(facet);
 }
 
 function normalizeName(text: string): string {
   return text.toLowerCase().replace(/[\s'’-]/g, '');
 }
 
+/** Returns all of `facets` without a make. */
+export function filterFacetsByMake(facets: ListingFacet[], make?: string): ListingFacet[] {
+  return make
+    ? facets.filter((facet) => normalizeName(facet.make) === normalizeName(make))
+    : facets;
+}
+
+/** Each word is part of the facet's name, or extends its make as "Beechcraft" extends "Beech". */
 export function searchFacets(facets: ListingFacet[], searchText: string): ListingFacet[] {
-  const key = normalizeName(searchText);
-  return facets.filter(({ make, model }) => normalizeName(make + (model ?? '')).includes(key));
+  const words = searchText.split(/\s+/).map(normalizeName);
+  return facets.filter((facet) => {
+    const name = normalizeName(getFacetName(facet));
+    const make = normalizeName(facet.make);
+    return words.every(
+      (word) => name.includes(word) || (word.startsWith(make) && !/\d/.test(word)),
+    );
+  });
 }

@@ -12,6 +12,8 @@ type PickOptions = {
   maxCount: number;
   imageFiles: ImageFileService;
   onPhotoStored: (photo: DraftPhoto) => void;
+  /** Skips the remaining photos, and deletes the one in progress. */
+  signal: AbortSignal;
 };
 
 type PickResult = { failedCount: number; excessCount: number };
@@ -21,6 +23,7 @@ export async function pickPhotos({
   maxCount,
   imageFiles,
   onPhotoStored,
+  signal,
 }: PickOptions): Promise<PickResult> {
   const result = await launchImageLibraryAsync({
     mediaTypes: ['images'],
@@ -32,11 +35,13 @@ export async function pickPhotos({
   let failedCount = 0;
   // Some Android pickers ignore selectionLimit. One photo at a time bounds the memory use.
   for (const { uri } of assets.slice(0, maxCount)) {
+    if (signal.aborted) break;
     const photo = { id: randomUUID(), thumbnailUrl: null };
     try {
       const jpegUri = await shrinkToJpeg(uri, MAX_PHOTO_SIDE_PX);
       await imageFiles.storeImage(jpegUri, getPhotoFileName(photo));
-      onPhotoStored(photo);
+      if (signal.aborted) await imageFiles.deleteStoredImage(getPhotoFileName(photo));
+      else onPhotoStored(photo);
     } catch {
       failedCount += 1;
     }

@@ -4,6 +4,7 @@ import {
   uploadListingPhoto,
   type ListingDetail,
 } from '../api/generated';
+import { getProblem } from '../api/problem';
 import { UPLOAD_TIMEOUT_MS } from '../images';
 import { getPhotoFileName, type ValidListing } from './form';
 import { listingLimits } from './limits';
@@ -16,21 +17,22 @@ export type UploadProgress = {
   fraction: number;
 };
 
-type PublishOptions = {
+type UploadOptions = {
   imageFiles: ImageFileService;
   onProgress: (progress: UploadProgress) => void;
+  signal: AbortSignal;
 };
 
 /**
- * Creates or updates the listing `id`, and publishes it unless it is sold. Every request is
+ * Creates the listing `id` as a draft, or updates it without changing its state. Every request is
  * idempotent, so a repeated call resumes an interrupted one and creates no duplicate.
  */
-export async function publishListing(
+export async function uploadListing(
   id: string,
   { photos, ...fields }: ValidListing,
-  { imageFiles, onProgress }: PublishOptions,
+  { imageFiles, onProgress, signal }: UploadOptions,
 ): Promise<ListingDetail> {
-  const listing = await createListing({ id, ...fields });
+  const listing = await createListing({ id, ...fields }, { signal });
   const photoIds = photos.map((photo) => photo.id);
   const uploadedIds = new Set(listing.photos.map((photo) => photo.id));
   const newPhotos = photos.filter((photo) => !photo.thumbnailUrl && !uploadedIds.has(photo.id));
@@ -47,22 +49,33 @@ export async function publishListing(
     const removedId = [...uploadedIds].find((photoId) => !photoIds.includes(photoId));
     if (removedId && uploadedIds.size >= listingLimits.maxPhotoCount) {
       uploadedIds.delete(removedId);
-      await updateListing(id, { photoIds: [...uploadedIds] });
+      await updateListing(id, { photoIds: [...uploadedIds] }, { signal });
     }
     const uri = await imageFiles.getStoredImageUri(getPhotoFileName(photo));
     await uploadListingPhoto(
       id,
       photo.id,
       { image: await imageFiles.createUploadPart(uri) },
-      { timeout: UPLOAD_TIMEOUT_MS, onUploadProgress: (event) => reportProgress(event.progress) },
+      {
+        signal,
+        timeout: UPLOAD_TIMEOUT_MS,
+        onUploadProgress: (event) => reportProgress(event.progress),
+      },
     );
     uploadedIds.add(photo.id);
   }
 
-  return updateListing(id, {
-    ...fields,
-    // Omits photos that were deleted from another device after this draft was started.
-    photoIds: photoIds.filter((photoId) => uploadedIds.has(photoId)),
-    state: listing.state === 'sold' ? 'sold' : 'active',
-  });
+  // Omits photos that were deleted from another device after this draft was started.
+  const keptIds = photoIds.filter((photoId) => uploadedIds.has(photoId));
+  return updateListing(id, { ...fields, photoIds: keptIds }, { signal });
+}
+
+/** Publishes an uploaded listing if it is a draft. Resolves to the outcome, as text for the user. */
+export async function publishListing({ id, state }: ListingDetail): Promise<string> {
+  try {
+    if (state === 'draft') await updateListing(id, { state: 'active' });
+    return 'Listing published';
+  } catch (error) {
+    return `Saved in My Listings, but it may not be published. ${getProblem(error).message}`;
+  }
 }

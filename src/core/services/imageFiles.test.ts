@@ -25,3 +25,11 @@ test('deleting a stored image can be repeated', async () => {
 
   expect(file.exists).toBe(false);
 });
+
+test('an upload part has the type that Android requires and the name that FastAPI requires', async () => {
+  expect(await nativeImageFiles.createUploadPart('file:///a.jpg')).toEqual({
+    uri: 'file:///a.jpg',
+    name: 'image.jpg',
+    type: 'image/jpeg',
+  });
+});

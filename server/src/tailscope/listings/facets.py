@@ -25,7 +25,12 @@ def get_facets(session: Session) -> ListingFacets:
     )
     # The index yields the counts, and one listing per group yields the spellings.
     rows = session.execute(
-        select(Listing, func.coalesce(AircraftModel.model, Listing.model), groups.c.listing_count)
+        select(
+            Listing,
+            func.coalesce(AircraftModel.model, Listing.model),
+            AircraftModel.marketing_name,
+            groups.c.listing_count,
+        )
         .join(groups, groups.c.first_id == Listing.id)
         .outerjoin(AircraftModel, AircraftModel.id == Listing.model_id)
         # The registry's spelling of a make takes precedence over a seller's.
@@ -34,7 +39,7 @@ def get_facets(session: Session) -> ListingFacets:
 
     facets_by_key: dict[tuple[str, str | None], ListingFacet] = {}
     model_keys = set()
-    for listing, designator, listing_count in rows:
+    for listing, designator, marketing_name, listing_count in rows:
         model_keys.add((listing.make_key, listing.model_key))
         # A group counts toward its make (None), its model and its family.
         names_by_key = {None: None, listing.model_key: designator}
@@ -44,9 +49,14 @@ def get_facets(session: Session) -> ListingFacets:
             if facet := facets_by_key.get((listing.make_key, key)):
                 facet.listing_count += listing_count
                 facet.is_family = key is not None
+                facet.marketing_name = None
             else:
                 facets_by_key[listing.make_key, key] = ListingFacet(
-                    make=listing.make, model=name, is_family=False, listing_count=listing_count
+                    make=listing.make,
+                    model=name,
+                    marketing_name=marketing_name if key == listing.model_key else None,
+                    is_family=False,
+                    listing_count=listing_count,
                 )
 
     return ListingFacets(

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from tailscope.aircraft.identifiers import normalize_designator
@@ -14,6 +15,9 @@ from tailscope.aircraft.search.service import resolve_model, search_models
 from tailscope.datasets.service import get_dataset_status
 from tailscope.listings.models import Listing
 from tailscope.listings.schemas import RegistryCheck, RegistryField
+
+# A smaller fleet is often another model's informal name in the registry, as 182RG is the R182's.
+MIN_COMMON_FLEET_SIZE = 10
 
 
 @dataclass(frozen=True, kw_only=True)
@@ -44,24 +48,8 @@ def get_family_key(model: AircraftModel | ModelSummary) -> str | None:
     return normalize_designator(get_family_name(model.make, model.family)) if model.family else None
 
 
-def find_model(
-    session: Session, make: str, model: str, tail_number: str | None
-) -> AircraftModel | None:
-    registration = session.get(Registration, tail_number) if tail_number else None
-    if registration and get_make_key(make) == get_make_key(registration.model.make):
-        # "172" and "Skyhawk" name many variants, and the registration says which one this is.
-        accepted_keys = {
-            normalize_designator(registration.model.model),
-            normalize_designator(registration.model.marketing_name or ""),
-            get_family_key(registration.model),
-        }
-        if normalize_designator(model) in accepted_keys - {""}:
-            return registration.model
-    return resolve_model(session, make, model)
-
-
-def find_family_member(session: Session, make: str, model: str) -> ModelSummary | None:
-    """Return a model of the one family that `model` names, as "Skyhawk" names the Cessna 172.
+def list_matching_variants(session: Session, make: str, model: str) -> list[ModelSummary]:
+    """Return the models that `model` can name, if all are of one family, as those of "Skyhawk" are.
 
     Trailing words that no model has, such as the conversion in "M20K 252TSE", are ignored.
     """
@@ -70,8 +58,56 @@ def find_family_member(session: Session, make: str, model: str) -> ModelSummary 
     for word_count in range(len(words), 0, -1):
         if matches := search_models(session, " ".join([make, *words[:word_count]])):
             families = {match.family for match in matches}
-            return matches[0] if len(families) == 1 and None not in families else None
-    return None
+            return matches if len(families) == 1 and None not in families else []
+    return []
+
+
+def is_common_model(model: AircraftModel | ModelSummary) -> bool:
+    return model.registration_count >= MIN_COMMON_FLEET_SIZE
+
+
+def find_model(
+    session: Session, make: str, model: str, tail_number: str | None
+) -> AircraftModel | None:
+    """Where `model` fits several variants, as "172 Skyhawk" does, the registration selects one."""
+    resolved_model = resolve_model(session, make, model)
+    registration = session.get(Registration, tail_number) if tail_number else None
+    if registration is None or get_make_key(make) != get_make_key(registration.model.make):
+        return resolved_model
+    variant = registration.model
+    variant_names = [variant.model, variant.marketing_name, get_family_key(variant)]
+    variant_keys = {normalize_designator(name) for name in variant_names if name}
+    typed_names = [model, resolved_model.model] if resolved_model else [model]
+    if variant_keys.intersection(map(normalize_designator, typed_names)):
+        return variant
+    if resolved_model and is_common_model(resolved_model):
+        return resolved_model
+    match_ids = {match.id for match in list_matching_variants(session, make, model)}
+    return variant if variant.id in match_ids else resolved_model
+
+
+def is_variant_uncertain(session: Session, listing: Listing) -> bool:
+    """Return whether the listing's text more likely means another variant than its model_id."""
+    model = session.get(AircraftModel, listing.model_id) if listing.model_id else None
+    if model is None:
+        return True
+    if not is_common_model(model):
+        matches = list_matching_variants(session, listing.make, listing.model)
+        return any(map(is_common_model, matches))
+    # "172" is the family's first model, but in 1978 it means the 172N.
+    if listing.model_key != listing.family_key:
+        return False
+    commonest_model_id = session.scalar(
+        select(AircraftModel.id)
+        .where(
+            AircraftModel.family == listing.family,
+            AircraftModel.year_from <= listing.year,
+            AircraftModel.year_to >= listing.year,
+        )
+        .order_by(AircraftModel.registration_count.desc())
+        .limit(1)
+    )
+    return commonest_model_id not in (None, listing.model_id)
 
 
 def identify_model(
@@ -79,7 +115,7 @@ def identify_model(
 ) -> ModelIdentity:
     resolved_model = find_model(session, make, model, tail_number)
     if resolved_model is None:
-        member = find_family_member(session, make, model)
+        member = next(iter(list_matching_variants(session, make, model)), None)
         make = member.make if member else make
         return ModelIdentity(
             make=make,

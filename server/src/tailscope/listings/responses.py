@@ -6,7 +6,7 @@ from datetime import datetime
 from sqlalchemy.orm import Session
 
 from tailscope.accounts.models import User
-from tailscope.listings.identity import check_registry
+from tailscope.listings.identity import check_registry, is_variant_uncertain
 from tailscope.listings.models import MODERATED_STATES, Listing
 from tailscope.listings.moderation import has_reported, summarize_open_reports
 from tailscope.listings.schemas import (
@@ -40,11 +40,11 @@ def summarize_with_estimates(session: Session, listings: Sequence[Listing]) -> l
     ]
 
 
-def get_aircraft_id(listing: Listing, check: RegistryCheck | None) -> str | None:
-    """A tail number that is registered as another model would lead to the wrong directives."""
+def get_aircraft_id(session: Session, listing: Listing, check: RegistryCheck | None) -> str | None:
+    """Another model's tail number, or a guessed variant, would lead to the wrong directives."""
     if check and check.registration and "model" not in check.mismatched_fields:
         return listing.tail_number
-    return listing.model_id
+    return None if is_variant_uncertain(session, listing) else listing.model_id
 
 
 def describe_listing(
@@ -58,7 +58,7 @@ def describe_listing(
         seller=Seller.model_validate(listing.seller),
         created_at=listing.created_at,
         updated_at=listing.updated_at,
-        aircraft_id=get_aircraft_id(listing, registry_check),
+        aircraft_id=get_aircraft_id(session, listing, registry_check),
         registry_check=registry_check,
         moderation=summarize_open_reports(session, listing) if is_moderated else None,
         is_reported_by_viewer=viewer is not None and has_reported(session, listing, viewer),

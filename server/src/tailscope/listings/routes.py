@@ -53,8 +53,9 @@ UPLOADS_PER_USER = RateLimit(
     rate=RateLimitItemPerHour(300),
     message="You’ve uploaded too many photos. Try again in an hour.",
 )
+# Counts reports of listings and of threads together.
 REPORTS_PER_USER = RateLimit(
-    name="listing_reports_per_user",
+    name="abuse_reports_per_user",
     rate=RateLimitItemPerHour(20),
     message="You’ve sent too many reports. Try again in an hour.",
 )

@@ -139,7 +139,7 @@ class ListingDetail(ListingSummary):
     created_at: datetime
     updated_at: datetime
     aircraft_id: str | None
-    """The tail number if it is registered as this model, or else the model id."""
+    """The tail number if it is registered as this model, or else the model id if it is certain."""
     registry_check: RegistryCheck | None
     """Null without a tail number, and while the registry is not loaded."""
     moderation: Moderation | None
@@ -152,6 +152,8 @@ class ListingFacet(ApiModel):
 
     make: str
     model: str | None
+    marketing_name: str | None
+    """Such as Skyhawk. Null for a make and for a family."""
     is_family: bool
     listing_count: int
 

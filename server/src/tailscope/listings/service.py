@@ -4,7 +4,7 @@ from collections.abc import Mapping, Sequence
 from dataclasses import asdict
 from datetime import datetime
 
-from sqlalchemy import func, select, update
+from sqlalchemy import func, select
 from sqlalchemy.dialects.sqlite import insert
 from sqlalchemy.orm import Session
 
@@ -15,6 +15,7 @@ from tailscope.listings.fields import MAX_PHOTO_COUNT, MIN_YEAR
 from tailscope.listings.identity import identify_model
 from tailscope.listings.models import MODERATED_STATES, PUBLIC_STATES, Listing, ListingPhoto
 from tailscope.listings.schemas import ListingCreate, ListingUpdate, SellerState
+from tailscope.row_locks import lock_row
 from tailscope.settings import Settings
 
 MAX_LISTINGS_PER_SELLER = 500
@@ -40,11 +41,7 @@ def get_own_listing(session: Session, listing_id: str, user: User) -> Listing:
 
 
 def lock_listing(session: Session, listing: Listing) -> None:
-    """Start the write transaction and reload `listing`, which then cannot change concurrently."""
-    statement = update(Listing).where(Listing.id == listing.id).values(state=Listing.state)
-    if session.scalar(statement.returning(Listing.id)) is None:
-        raise NotFoundError(NOT_FOUND_MESSAGE)
-    session.expire(listing)
+    lock_row(session, listing, not_found_message=NOT_FOUND_MESSAGE)
 
 
 def begin_edit(session: Session, listing: Listing, *, now: datetime) -> None:

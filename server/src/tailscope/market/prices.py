@@ -31,7 +31,8 @@ def find_inlier_slice(prices_usd: SortedPrices) -> slice:
     """Exclude outliers, the most extreme first, while MIN_COMPARABLE_COUNT prices remain."""
     start, stop = 0, len(prices_usd)
     while stop - start > MIN_COMPARABLE_COUNT:
-        median_usd = compute_percentile(prices_usd, 50)
+        # The median of the remaining prices, which is the one that the user sees.
+        median_usd = compute_percentile(prices_usd[start:stop], 50)
         low_factor = compute_deviation_factor(prices_usd[start], median_usd)
         high_factor = compute_deviation_factor(prices_usd[stop - 1], median_usd)
         if max(low_factor, high_factor) <= OUTLIER_FACTOR:

@@ -13,6 +13,7 @@ from tailscope.dependencies import (
     DatabaseSession,
     SessionFactory,
 )
+from tailscope.listings.routes import REPORTS_PER_USER
 from tailscope.messages import blocking, inbox, service, websocket
 from tailscope.messages.events import CHANGE_EVENT, EventPublisher
 from tailscope.messages.models import Thread
@@ -55,11 +56,6 @@ BLOCK_CHANGES_PER_USER = RateLimit(
     name="block_changes_per_user",
     rate=RateLimitItemPerHour(100),
     message="You’ve blocked or unblocked too often. Try again in an hour.",
-)
-REPORTS_PER_USER = RateLimit(
-    name="thread_reports_per_user",
-    rate=RateLimitItemPerHour(20),
-    message="You’ve sent too many reports. Try again in an hour.",
 )
 
 

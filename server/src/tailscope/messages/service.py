@@ -17,6 +17,7 @@ from tailscope.messages.schemas import (
     ThreadAbuseReportCreate,
     ThreadMessage,
 )
+from tailscope.row_locks import lock_row
 
 MESSAGE_PAGE_SIZE = 50
 NOT_FOUND_MESSAGE = "This conversation is no longer available."
@@ -40,11 +41,7 @@ def get_own_thread(session: Session, thread_id: str, user: User) -> Thread:
 
 
 def lock_thread(session: Session, thread: Thread) -> None:
-    """Start the write transaction and reload `thread`, which then cannot change concurrently."""
-    statement = update(Thread).where(Thread.id == thread.id).values(updated_at=Thread.updated_at)
-    if session.scalar(statement.returning(Thread.id)) is None:
-        raise NotFoundError(NOT_FOUND_MESSAGE)
-    session.refresh(thread)
+    lock_row(session, thread, not_found_message=NOT_FOUND_MESSAGE)
 
 
 def get_or_create_thread(

@@ -3,7 +3,12 @@ import { useState, type ReactNode } from 'react';
 import { QueryState } from '@/components/QueryState';
 import type { ListingFacet, ListListingsParams } from '@/core/api/generated';
 import { formatNumber } from '@/core/format';
-import { describeFacet, searchFacets, type ListingFilters } from '@/core/listings/filters';
+import {
+  describeFacet,
+  filterFacetsByMake,
+  searchFacets,
+  type ListingFilters,
+} from '@/core/listings/filters';
 import { useListingFacetsQuery } from '@/core/listings/queries';
 import { CardList } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
@@ -40,7 +45,7 @@ export function FacetSheet({ title, params, onApply, onClose }: FacetSheetProps)
       />
       <QueryState query={query} skeleton={<ListSkeleton />}>
         {({ makes, models }) => {
-          const facets = title === 'Make' ? makes : searchFacets(models, params.make ?? '');
+          const facets = title === 'Make' ? makes : filterFacetsByMake(models, params.make);
           return <FacetList facets={searchFacets(facets, searchText)} onApply={onApply} />;
         }}
       </QueryState>

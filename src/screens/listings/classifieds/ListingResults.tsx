@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { QueryBanner, QueryState } from '@/components/QueryState';
 import type { ListingSummary, ListListingsParams } from '@/core/api/generated';
+import { loadNextPage } from '@/core/api/pages';
 import { formatCount, formatNumber } from '@/core/format';
 import type { ListingSort } from '@/core/listings/filters';
 import { useListingsQuery, useOwnListingsQuery } from '@/core/listings/queries';
@@ -49,9 +50,7 @@ export function ListingResults({
           <ListingCard listing={item} />
         </View>
       )}
-      onEndReached={() => {
-        if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-      }}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={2}
       // By default a refresh inserts new listings above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}

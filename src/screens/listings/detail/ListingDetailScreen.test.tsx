@@ -42,6 +42,13 @@ test('tells the buyer when the registry disagrees', async () => {
   expect(await screen.findByText(/1977 Cessna 172N. Ask the seller about the year/)).toBeVisible();
 });
 
+test('an unknown variant has no link to directives, and says what to do', async () => {
+  await renderListing({ aircraftId: null });
+
+  expect(await screen.findByText(/Ask the seller for the tail number/)).toBeVisible();
+  expect(screen.queryByText('Airworthiness directives')).toBeNull();
+});
+
 test('a photo opens the gallery', async () => {
   const { user } = await renderListing();
 

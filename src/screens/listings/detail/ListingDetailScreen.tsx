@@ -67,7 +67,7 @@ export function ListingDetailScreen({
             <Text selectable>{listing.description}</Text>
           </Card>
         </Section>
-        <ResearchSection aircraftId={detail ? detail.aircraftId : listing.modelId} />
+        {detail && <ResearchSection aircraftId={detail.aircraftId} />}
         {detail && !isOwn && <SellerSection listing={detail} />}
       </ScrollScreen>
       {isOwn ? <SellerBar listing={listing} /> : <BuyerBar listing={listing} />}

@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { BackHandler } from 'react-native';
 
 import { shrinkToJpeg } from '@/core/images';
 import { getDraftId, listingDraftStore } from '@/db/listingDrafts';
@@ -9,7 +10,6 @@ import { buildDraftValues, buildListingDetail, LISTING_ID } from '@test/fixtures
 import { mockServer } from '@test/mockServer';
 import { renderApp, setOnline } from '@test/renderApp';
 
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock('@/core/images', () => ({ shrinkToJpeg: jest.fn(async (uri) => uri) }));
 
@@ -38,16 +38,22 @@ async function pickPhotos(user, uris) {
   await pressButton(user, 'Add photos');
 }
 
+async function pressBackButton() {
+  const [, handleBackPress] = BackHandler.addEventListener.mock.calls[0];
+  await act(async () => handleBackPress());
+}
+
 function getAircraftFields() {
   return ['Make', 'Model', 'Year'].map((label) => screen.getByLabelText(label).props.value);
 }
 
 beforeEach(() => {
+  jest.spyOn(BackHandler, 'addEventListener');
   const registration = buildRegistrationDetail({ year: 1978 });
   mockServer.onGet('/aircraft/N12345').reply(200, buildAircraftDetail({ registration }));
   mockServer.onGet('/me/listings').reply(200, []);
   mockServer.onPost('/listings').reply(201, buildListingDetail({ state: 'draft', photos: [] }));
-  mockServer.onPatch().reply(200, buildListingDetail());
+  mockServer.onPatch().reply(200, buildListingDetail({ state: 'draft' }));
 });
 
 test('acceptance check 9: publishing without a photo is blocked', async () => {
@@ -66,6 +72,7 @@ test('publishing leads to My Listings and deletes the draft with its photos', as
   await pressButton(user, 'Publish');
 
   expect(await screen.findByRole('button', { name: 'New listing' })).toBeVisible();
+  expect(JSON.parse(mockServer.history.patch.at(-1).data)).toEqual({ state: 'active' });
   expect(await listingDraftStore.getRecord(draftId)).toBeNull();
   expect(storedImages.size).toBe(0);
 });
@@ -81,6 +88,51 @@ test('a retry after a failed upload sends the same ids', async () => {
   await screen.findByText('Listing published');
   const photoUrl = `/listings/${LISTING_ID}/photos/photo-1`;
   expect(mockServer.history.put.map(({ url }) => url)).toEqual([photoUrl, photoUrl]);
+});
+
+test('a lost reply to the publication leaves no draft that could overwrite the listing', async () => {
+  mockServer.onPut().reply(200);
+  mockServer
+    .onPatch()
+    .reply(({ data }) =>
+      JSON.parse(data).state ? [504] : [200, buildListingDetail({ state: 'draft' })],
+    );
+  const { user } = await renderStoredDraft();
+
+  await pressButton(user, 'Publish');
+
+  expect(
+    await screen.findByText(/Saved in My Listings, but it may not be published/),
+  ).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'New listing' })).toBeVisible();
+  expect(await listingDraftStore.getRecord(draftId)).toBeNull();
+});
+
+test('leaving during an upload aborts it and keeps the draft', async () => {
+  mockServer.onPut().reply(() => new Promise(() => {}));
+  const { user } = await renderStoredDraft();
+  await pressButton(user, 'Publish');
+  await waitFor(() => expect(mockServer.history.put).toHaveLength(1));
+
+  await pressBackButton();
+
+  await waitFor(() => expect(screen.queryByLabelText('Make')).toBeNull());
+  expect(mockServer.history.put[0].signal.aborted).toBe(true);
+  expect(await listingDraftStore.getRecord(draftId)).not.toBeNull();
+});
+
+test('leaving while photos are converted stores only those in the draft', async () => {
+  const conversion = Promise.withResolvers();
+  shrinkToJpeg.mockResolvedValueOnce('first').mockReturnValueOnce(conversion.promise);
+  const { user, storedImages } = await renderEditor();
+  await pickPhotos(user, ['first', 'second', 'third']);
+  await screen.findByText('Draft saved on this device');
+
+  await pressBackButton();
+  await act(async () => conversion.resolve('second'));
+
+  expect([...storedImages.values()]).toEqual(['first']);
+  expect((await listingDraftStore.getRecord(draftId)).values.photos).toHaveLength(1);
 });
 
 test('typed text and photos are stored offline and restored after a restart', async () => {

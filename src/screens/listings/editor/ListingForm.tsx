@@ -1,27 +1,26 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
-import { OFFLINE_TITLE } from '@/components/QueryState';
+import { OfflineBanner } from '@/components/QueryState';
 import { RequestErrorBanner } from '@/components/RequestErrorBanner';
 import { useIsOnline } from '@/core/deviceState';
 import type { DraftValues, ValidListing } from '@/core/listings/form';
 import type { UploadProgress } from '@/core/listings/publishing';
 import { useListingDraft, type ListingDraft } from '@/db/listingDrafts';
-import { Banner } from '@/ui/Banner';
 import { Button } from '@/ui/Button';
 import { playSuccessHaptic } from '@/ui/haptics';
 import { ProportionBar } from '@/ui/ProportionBar';
 import { BottomBar, ScrollScreen } from '@/ui/Screen';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { useShowToast } from '@/ui/Toast';
 
 import { useDiscardDraft } from '../useDiscardDraft';
 import { ListingFields } from './ListingFields';
 import { PhotosField } from './PhotosField';
+import { useLeaveConfirmation } from './useLeaveConfirmation';
 import { useListingForm } from './useListingForm';
 import { usePhotoPicker } from './usePhotoPicker';
 
@@ -29,24 +28,26 @@ type ListingFormProps = { draftId: string; initialDraft: ListingDraft; submitLab
 
 export function ListingForm({ draftId, initialDraft, submitLabel }: ListingFormProps): ReactNode {
   const navigation = useNavigation();
-  const showToast = useShowToast();
   const isOnline = useIsOnline();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const hasStoredDraft = Boolean(useListingDraft(draftId));
   const discardDraft = useDiscardDraft(draftId);
-  const { form, publication, uploadProgress } = useListingForm(draftId, initialDraft);
-  const photoPicker = usePhotoPicker(form);
+  const [controller] = useState(() => new AbortController());
+  const { signal } = controller;
+  const { form, publication, uploadProgress } = useListingForm(draftId, initialDraft, signal);
+  const photoPicker = usePhotoPicker(form, signal);
   const isBusy = publication.isPending || photoPicker.isPending;
+  const task = publication.isPending ? 'publishing' : 'addingPhotos';
+
+  useLeaveConfirmation(isBusy ? task : null, controller);
+  // An effect, because leaving needs confirmation until the render after the publication.
+  useEffect(() => {
+    if (publication.isSuccess) navigation.dispatch(StackActions.popTo('MyListings'));
+  }, [publication.isSuccess, navigation]);
 
   function publishForm(listing: ValidListing): void {
     Keyboard.dismiss();
-    publication.mutate(listing, {
-      onSuccess: () => {
-        playSuccessHaptic();
-        showToast({ message: 'Listing published' });
-        navigation.dispatch(StackActions.popTo('MyListings'));
-      },
-    });
+    publication.mutate(listing, { onSuccess: () => playSuccessHaptic() });
   }
 
   // A text field is revealed by receiving the focus, which the photos at the top cannot.
@@ -71,12 +72,7 @@ export function ListingForm({ draftId, initialDraft, submitLabel }: ListingFormP
         {isOnline ? (
           <RequestErrorBanner error={publication.error} />
         ) : (
-          <Banner
-            tone="neutral"
-            icon="cloud-off-outline"
-            title={OFFLINE_TITLE}
-            message="Keep writing, and publish when you reconnect."
-          />
+          <OfflineBanner message="Keep writing, and publish when you reconnect." />
         )}
         {uploadProgress && <UploadIndicator {...uploadProgress} />}
         <Row gap="sm">

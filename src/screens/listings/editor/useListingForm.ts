@@ -3,6 +3,7 @@ import type { UseMutationResult } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 
+import type { ListingDetail } from '@/core/api/generated';
 import { getProblem } from '@/core/api/problem';
 import {
   draftValuesSchema,
@@ -10,10 +11,11 @@ import {
   type DraftValues,
   type ValidListing,
 } from '@/core/listings/form';
-import { publishListing, type UploadProgress } from '@/core/listings/publishing';
+import { publishListing, uploadListing, type UploadProgress } from '@/core/listings/publishing';
 import { useListingMutation } from '@/core/listings/queries';
 import { useServices } from '@/core/services';
 import { useSetListingDraft, type ListingDraft } from '@/db/listingDrafts';
+import { useShowToast } from '@/ui/Toast';
 
 export type ListingFormApi = UseFormReturn<DraftValues, unknown, ValidListing>;
 
@@ -23,9 +25,14 @@ type ListingFormState = {
   uploadProgress: UploadProgress | null;
 };
 
-/** Stores every change on the device, until the listing is published. */
-export function useListingForm(draftId: string, initialDraft: ListingDraft): ListingFormState {
+/** Stores every change on the device, until the server has the whole listing. */
+export function useListingForm(
+  draftId: string,
+  initialDraft: ListingDraft,
+  signal: AbortSignal,
+): ListingFormState {
   const { imageFiles } = useServices();
+  const showToast = useShowToast();
   const setDraft = useSetListingDraft(draftId);
   const [{ listingId, values: defaultValues }] = useState(initialDraft);
   const [uploadProgress, setUploadProgress] = useState<UploadProgress | null>(null);
@@ -40,9 +47,10 @@ export function useListingForm(draftId: string, initialDraft: ListingDraft): Lis
     [form, listingId, setDraft],
   );
 
-  const publication = useListingMutation(async (listing: ValidListing) => {
+  async function uploadForm(listing: ValidListing): Promise<ListingDetail> {
     try {
-      await publishListing(listingId, listing, { imageFiles, onProgress: setUploadProgress });
+      const options = { imageFiles, signal, onProgress: setUploadProgress };
+      return await uploadListing(listingId, listing, options);
     } catch (error) {
       const { fieldErrors } = getProblem(error);
       for (const name of draftValuesSchema.keyof().options) {
@@ -53,7 +61,13 @@ export function useListingForm(draftId: string, initialDraft: ListingDraft): Lis
     } finally {
       setUploadProgress(null);
     }
+  }
+
+  const publication = useListingMutation(async (listing: ValidListing) => {
+    const uploadedListing = await uploadForm(listing);
+    // Deleted first: a new listing's draft that outlived the publication could overwrite it.
     await setDraft(null);
+    showToast({ message: await publishListing(uploadedListing) });
   });
 
   return { form, publication, uploadProgress };

@@ -10,7 +10,10 @@ import type { ListingFormApi } from './useListingForm';
 
 export type PhotoPicker = { isPending: boolean; addPhotos: () => void };
 
-export function usePhotoPicker({ getValues, setValue }: ListingFormApi): PhotoPicker {
+export function usePhotoPicker(
+  { getValues, setValue }: ListingFormApi,
+  signal: AbortSignal,
+): PhotoPicker {
   const { imageFiles } = useServices();
   const showToast = useShowToast();
   const { isPending, mutate } = useMutation({
@@ -19,6 +22,7 @@ export function usePhotoPicker({ getValues, setValue }: ListingFormApi): PhotoPi
       pickPhotos({
         maxCount: listingLimits.maxPhotoCount - getValues('photos').length,
         imageFiles,
+        signal,
         onPhotoStored: (photo) =>
           setValue('photos', [...getValues('photos'), photo], { shouldValidate: true }),
       }),

@@ -79,3 +79,12 @@ test('an interrupted publish appears once, as the device’s draft', async () =>
   await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
   expect(screen.getAllByText(/1978 Cessna 172N/)).toHaveLength(1);
 });
+
+test('a listing with edits stored on the device is marked', async () => {
+  const draft = { listingId: LISTING_ID, values: buildDraftValues() };
+  await listingDraftStore.saveRecord(getDraftId(testUser.id, LISTING_ID), draft);
+
+  await renderOwnListing();
+
+  expect(await screen.findByText('Unpublished changes')).toBeVisible();
+});

@@ -9,7 +9,8 @@ import { getProblem } from '@/core/api/problem';
 import { useListingMutation } from '@/core/listings/queries';
 import { isModerated, stateChanges, type SellerState } from '@/core/listings/states';
 import { useServices } from '@/core/services';
-import { getDraftId, useSetListingDraft } from '@/db/listingDrafts';
+import { getDraftId, useListingDraft, useSetListingDraft } from '@/db/listingDrafts';
+import { Badge } from '@/ui/Badge';
 import { TextButton } from '@/ui/Button';
 import { CardList } from '@/ui/Card';
 import { Column, Row } from '@/ui/Stack';
@@ -25,7 +26,9 @@ export function OwnListingCard({ listing, userId }: OwnListingCardProps): ReactN
   const navigation = useNavigation();
   const { dialogs } = useServices();
   const showToast = useShowToast();
-  const setDraft = useSetListingDraft(getDraftId(userId, listing.id));
+  const draftId = getDraftId(userId, listing.id);
+  const hasDraft = Boolean(useListingDraft(draftId));
+  const setDraft = useSetListingDraft(draftId);
   const stateUpdate = useListingMutation((state: SellerState) =>
     updateListing(listing.id, { state }),
   );
@@ -54,7 +57,15 @@ export function OwnListingCard({ listing, userId }: OwnListingCardProps): ReactN
   return (
     <CardList>
       <Touchable onPress={() => navigation.navigate('ListingDetail', { listingId: listing.id })}>
-        <ListingRow listing={listing} badges={<ListingStateBadge state={listing.state} />} />
+        <ListingRow
+          listing={listing}
+          badges={
+            <>
+              <ListingStateBadge state={listing.state} />
+              {hasDraft && <Badge tone="warning" label="Unpublished changes" />}
+            </>
+          }
+        />
       </Touchable>
       {isModerated(listing.state) && (
         <Column padding="md">
@@ -83,4 +94,6 @@ export function OwnListingCard({ listing, userId }: OwnListingCardProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({ actions: { paddingHorizontal: spacing.xs } });
+const styles = StyleSheet.create({
+  actions: { columnGap: spacing.lg, paddingHorizontal: spacing.xs },
+});

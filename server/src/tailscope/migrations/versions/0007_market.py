@@ -12,7 +12,14 @@ UPSERT_REVISION = """
     ON CONFLICT (make_key, model_key) DO UPDATE
     SET revision = excluded.revision, family = coalesce(excluded.family, family);
 """
-ROWS_BY_EVENT = {"insert": ["NEW"], "update": ["OLD", "NEW"], "delete": ["OLD"]}
+CACHED_COLUMNS = (
+    "state, make_key, model_key, family, year, tail_number, price_usd, is_sample, published_at"
+)
+TRIGGERS = [
+    ("insert", "INSERT", ["NEW"]),
+    ("update", f"UPDATE OF {CACHED_COLUMNS}", ["OLD", "NEW"]),
+    ("delete", "DELETE", ["OLD"]),
+]
 
 
 def upgrade() -> None:
@@ -23,10 +30,10 @@ def upgrade() -> None:
         sa.Column("family", sa.String(), nullable=True, index=True),
         sa.Column("revision", sa.Integer(), nullable=False),
     )
-    for event, rows in ROWS_BY_EVENT.items():
+    for name, event, rows in TRIGGERS:
         statements = "".join(UPSERT_REVISION.format(row=row) for row in rows)
         op.execute(
-            f"CREATE TRIGGER market_revision_after_{event} AFTER {event} ON listings "
+            f"CREATE TRIGGER market_revision_after_{name} AFTER {event} ON listings "
             f"BEGIN {statements} END"
         )
     # Runs the update trigger for the existing listings.
