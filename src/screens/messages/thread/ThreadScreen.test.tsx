@@ -144,7 +144,7 @@ describe('sending', () => {
 
   test('the text returns to the composer if the device cannot store it', async () => {
     const { user } = await renderThread();
-    jest.spyOn(outboxStore, 'saveRecord').mockRejectedValueOnce(new Error('disk full'));
+    jest.spyOn(outboxStore, 'updateRecord').mockRejectedValueOnce(new Error('disk full'));
 
     await sendText(user);
 
