@@ -9,6 +9,8 @@ import { SignInScreen } from '@/screens/signIn/SignInScreen';
 // Not a native modal: while one is closing, iOS cannot present the sheet that the user asked for.
 const accessScreenOptions: NativeStackNavigationOptions = {
   headerShown: false,
+  // Android renders a centered title even in a hidden header, which duplicates the screen's heading.
+  headerTitle: '',
   animation: 'slide_from_bottom',
 };
 
