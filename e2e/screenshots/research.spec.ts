@@ -38,12 +38,16 @@ test('aircraft directives on the paid tier @dense', async ({ page }) => {
   await captureWhenVisible(page, 'Listed for this aircraft or engine', 'appliances');
 });
 
-test('aircraft directives on the free tier @dense', async ({ page }) => {
+test('aircraft directives on the free tier @dense', async ({ page, context }) => {
   await page.goto(SCREEN_PATH);
   await captureWhenVisible(page, 'directives are locked', 'free');
 
   await openSegment(page, 'Engine');
   await captureWhenVisible(page, 'Unlock with Pro', 'locked');
+
+  await openSegment(page, 'Airframe');
+  await context.setOffline(true);
+  await captureWhenVisible(page, 'Showing what was last loaded', 'offline');
 });
 
 test('aircraft directives of a homebuilt with an unknown engine', async ({ page }) => {

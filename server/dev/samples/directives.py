@@ -1,7 +1,8 @@
 """Real directives for the sample aircraft and their engines, propellers and appliances.
 
 Numbers, dates, amendments, links and relations are the FAA's. Subjects, summaries and applicability
-are model-written paraphrases, and the model lists are cut down to the sample products.
+are model-written paraphrases, and the model lists are cut down to the sample products. A
+directive has a summary only if the available text says more than its subject.
 """
 
 import tomllib

@@ -16,7 +16,7 @@ INDEX = build_model_index(
         "Piper Aircraft Inc.": ["PA-24", "PA-24-250", "PA-28-140", "PA-28-181", "PA-46-350P"],
         "The Boeing Company": [
             *("737-700 Series", "737-800 Series", "737-8", "737-900 Series", "737-900ER Series"),
-            *("777-200 Series", "777F Series"),
+            *("777-200 Series", "777F Series", "727-100 Series", "727-200 Series"),
         ],
         "Airbus SAS": ["A320-214", "A321-211", "A320 SERIES (ALL)"],
         "Airbus Helicopters": ["AS350B2"],
@@ -24,6 +24,9 @@ INDEX = build_model_index(
         "Dassault Aviation": ["MYSTERE-FALCON 50"],
         "Schempp-Hirth Flugzeugbau": ["DISCUS-2A", "VENTUS-2A"],
         "Sikorsky Aircraft Corporation": ["S-55B"],
+        "Dynac Aerospace Corporation": ["AERO COMMANDER 100"],
+        "Gulfstream Aerospace LP": ["GULFSTREAM 100"],
+        "Zenair Ltd.": ["2000"],
     }
 )
 
@@ -45,6 +48,10 @@ INDEX = build_model_index(
         ("BOEING", "737-924ER", {"737-900ER Series"}),
         ("BOEING", "777-224ER", {"777-200 Series"}),
         ("BOEING", "777F28", {"777F Series"}),
+        ("BOEING", "727-22", {"727-100 Series"}),
+        ("AERO COMMANDER", "100", {"AERO COMMANDER 100"}),
+        ("ISRAEL AIRCRAFT INDUSTRIES", "G100", {"GULFSTREAM 100"}),
+        ("AMD / ZENAIR LTD", "2000", {"2000"}),
         ("AIRBUS", "A320-214", {"A320-214", "A320 SERIES (ALL)"}),
         ("AEROSPATIALE", "AS 350 B2 ECUREUIL", {"AS350B2"}),
         ("DASSAULT-BREGUET", "FALCON 50", {"MYSTERE-FALCON 50"}),
@@ -67,6 +74,10 @@ def test_unlisted_model_finds_the_closest_models_and_says_so(model, expected_mod
 
     assert get_ids(match) == expected_models
     assert match.is_approximate
+
+
+def test_series_name_finds_its_members():
+    assert get_ids(match_airframe(INDEX, "AIRBUS", "A320-200")) == {"A320-214", "A320 SERIES (ALL)"}
 
 
 @pytest.mark.parametrize("model", ["PA-28-140", "328-100"])
@@ -151,6 +162,28 @@ def test_model_that_only_the_text_names_is_matched(make, model, expected_bases):
     match = match_airframe(DirectiveIndex([directive]), make, model)
 
     assert get_bases_by_id(match) == expected_bases
+
+
+@pytest.mark.parametrize(
+    ("texts", "expected_ids"),
+    [
+        ({"applicability": "Model A320-214 and -271N airplanes."}, {"id"}),
+        ({"applicability": "Model A320–214, –232, and – 271N airplanes."}, {"id"}),
+        ({"title": "Airbus Model A320-271N Airplanes"}, {"id"}),
+        ({"applicability": "Model A321-211 and -271N airplanes."}, set()),
+        ({"applicability": "All airplanes, except Model A320-251N and -271N."}, set()),
+    ],
+)
+def test_title_or_abbreviated_list_can_name_an_unlisted_model(texts, expected_ids):
+    index = DirectiveIndex([build_directive("id", "Airbus SAS", "A320-214", **texts)])
+
+    assert get_ids(match_airframe(index, "AIRBUS", "A320-271N")) == expected_ids
+
+
+def test_distinctive_designator_in_an_appliance_directive_needs_no_make():
+    index = DirectiveIndex([build_directive("id", "L'Hotellier", "IS-29D2", kind="appliance")])
+
+    assert get_ids(match_airframe(index, "ICA BRASOV", "IS-29D2")) == {"id"}
 
 
 def test_name_in_an_appliance_directive_does_not_hide_the_base_model():

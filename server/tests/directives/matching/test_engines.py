@@ -20,6 +20,7 @@ INDEX = build_model_index(
         "Continental Motors": ["IO-360-ES", "A-65-8", "TSIO-520-M", "GTSIO-520-M"],
         "Pratt & Whitney Canada Corp.": ["PT6A-28", "PT6A-114A", "PT6B-37A"],
         "Pratt & Whitney Division": ["MILITARY R-985 SERIES", "WASP JR. SB-3"],
+        "Rolls-Royce plc": ["RB211-TRENT 892-17", "RB211-535E4-37"],
         "Honeywell International Inc.": ["TPE331-5", "TPE331-6", "TPE331-10"],
     },
     kind="engine",
@@ -39,12 +40,32 @@ INDEX = build_model_index(
         ("Pratt & Whitney", "PT6A SER", {"PT6A-28", "PT6A-114A"}),
         ("Pratt & Whitney Canada", "PT6A-28", {"PT6A-28"}),
         ("Pratt & Whitney", "R-985-AN-14B", {"MILITARY R-985 SERIES", "WASP JR. SB-3"}),
+        ("Rolls-Royce", "TRENT 892-17", {"RB211-TRENT 892-17"}),
+        ("Rolls-Royce", "TRENT 800", {"RB211-TRENT 892-17"}),
         ("Garrett", "TPE331-6-251M", {"TPE331-6"}),
         ("AiResearch", "TPE331-5&6SER", {"TPE331-5", "TPE331-6"}),
     ],
 )
 def test_registry_spelling_finds_its_own_engines_only(make, model, expected_models):
     assert get_ids(match_engine(INDEX, make, model)) == expected_models
+
+
+def test_turbine_of_a_maker_of_piston_engines_keeps_its_base_model():
+    index = build_model_index({"Rolls-Royce Corporation": ["AE 3007C", "AE 3007C2"]}, kind="engine")
+
+    assert get_ids(match_engine(index, "Rolls-Royce", "AE 3007C2")) == {"AE 3007C", "AE 3007C2"}
+
+
+def test_engine_registered_under_the_wrong_make_is_matched():
+    makes = ["Continental Motors", "Lycoming Engines"]
+    index = DirectiveIndex(
+        [
+            build_directive("own", "Lycoming Engines", "IO-540-K1A5", kind="engine"),
+            build_directive("joint", makes, "IO-540", kind="engine"),
+        ]
+    )
+
+    assert get_ids(match_engine(index, "Continental", "IO-540 SER")) == {"own", "joint"}
 
 
 def test_exact_piston_engine_keeps_the_directives_of_its_series():

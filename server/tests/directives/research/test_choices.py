@@ -37,8 +37,13 @@ def test_categories_have_directive_counts(client):
     assert counts == {"ignition-switches": 1, "air-filters": 1}
 
 
-def test_model_that_is_listed_only_under_several_makes_has_no_make(session, client):
+@pytest.mark.parametrize(
+    ("model", "expected_make"), [("1A90", "McCauley"), ("HA-A2V20", "Hartzell"), ("X900", "")]
+)
+def test_model_under_several_makes_gets_its_make_from_the_designator(
+    session, client, model, expected_make
+):
     makes = ["Hartzell Propeller", "McCauley Propeller"]
-    add_directive(session, "2005-14-11", kinds=["propeller"], makes=makes, models=["1A90"])
+    add_directive(session, "2005-14-11", kinds=["propeller"], makes=makes, models=[model])
 
-    assert list_choices(client, "/propellers", "1A90") == [("", "1A90", True)]
+    assert list_choices(client, "/propellers", model) == [(expected_make, model, True)]

@@ -171,3 +171,16 @@ def test_any_text_and_serial_give_a_label(fragments, serial):
     label = get_label(f"Model SR20 S/N {' '.join(fragments)}.", "SR20", serial)
 
     assert label in {"all_serials", "in_range", "out_of_range", "unknown"}
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_label"),
+    [
+        ("Models 172M through 172S airplanes modified by STC SA3-13.", "all_serials"),
+        ("Model 172N airplanes 10 through 58.", "unknown"),
+        ("Model 172N airplanes with a tank manufactured by the Javelin Company.", "all_serials"),
+        ("Model 172N airplanes manufactured by Cessna before May 1978.", "unknown"),
+    ],
+)
+def test_model_range_or_maker_is_no_serial_restriction(text, expected_label):
+    assert get_label(text, "172N", "17270000") == expected_label

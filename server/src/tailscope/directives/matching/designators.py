@@ -22,7 +22,17 @@ NAME_WORD_PATTERN = re.compile(r"(?<![A-Z0-9])[A-Z]{4,}")
 PARENTHESIZED_PATTERN = re.compile(r"\(.*\)|\(.*")
 # Parentheses that hold part of the name, or a wildcard, instead of a second designator.
 QUALIFIER_PATTERN = re.compile(r"\(\s*(SERIES|ALL|PROPELLER|)\s*\)")
-MENTION_PATTERN = re.compile(r"(?<![\w/-])([A-Z0-9][A-Z0-9/-]+[A-Z0-9]\+?)(?![\w/+-])( [Ss]eries)?")
+MENTION_PATTERN = re.compile(
+    r"""
+    ( (?i:except|excluding)\ (?:for\ )?(?:the\ )?(?:Models?\ )? )?
+    (?<![\w/-]) ([A-Z0-9][A-Z0-9/-]+[A-Z0-9]\+?) (?![\w/+-])
+    ((?: (?:,\ |,?\ and\ |,?\ or\ ) -[A-Z0-9/]+\b )*)
+    (\ [Ss]eries)?
+    """,
+    re.VERBOSE,
+)
+# Line wrapping leaves a space after a hyphen: "PA-28- 140".
+DASH_PATTERN = re.compile(r"[-–] ?")
 ROMAN_MARK_PATTERN = re.compile(r"MK\W*(I{1,3})\b")
 
 
@@ -97,15 +107,22 @@ def parse_alternate_designators(model: str) -> list[Designator]:
 
 
 def find_mentioned_keys(text: str) -> set[str]:
-    """Return the keys of the words with letters and digits. A number alone could be anything.
+    """Return the keys of the words that can be designators. A plain number could be anything.
 
-    "PT6A series" gives both PT6A and PT6A with SERIES_SUFFIX.
+    "PT6A series" gives both PT6A and PT6A with SERIES_SUFFIX. "A320-214 and -271N" gives A320214
+    and A320271N. The names after "except" are left out.
     """
     keys = set()
-    for word, suffix in MENTION_PATTERN.findall(text.replace("–", "-")):
-        key = word.replace("-", "").replace("/", "")
-        if not key.isdigit() and not key.isalpha():
-            keys |= {key, key + suffix.upper()}
+    mentions = MENTION_PATTERN.findall(DASH_PATTERN.sub("-", text))
+    for exception, first_name, variants, suffix in mentions:
+        if exception:
+            continue
+        stem = first_name.rpartition("-")[0] or first_name
+        for name in (first_name, *(stem + item for item in re.findall(r"-[\w/]+", variants))):
+            key = name.replace("-", "").replace("/", "")
+            is_plain_number = key.isdigit() and not ("-" in name and is_distinctive_key(key))
+            if not is_plain_number and not key.isalpha():
+                keys |= {key, key + suffix.upper()}
     return keys
 
 

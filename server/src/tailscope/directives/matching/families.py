@@ -28,12 +28,16 @@ class Family:
     holders: list[str]
     builders: list[str] = field(default_factory=list)
     is_piston: bool = False
+    model_pattern: str | None = None
     aliases: dict[str, list[str]] = field(default_factory=dict)
 
     @cached_property
     def names(self) -> tuple[str, ...]:
         """The display name, and then every other name."""
         return (self.name, *self.holders, *self.builders)
+
+    def matches_model_pattern(self, key: str) -> bool:
+        return bool(self.model_pattern and re.fullmatch(self.model_pattern, key))
 
     def expand_alias(self, key: str) -> list[str]:
         """Return the model names of the first alias whose pattern matches all of `key`."""

@@ -11,6 +11,7 @@ from dataclasses import dataclass, field
 from functools import cache, cached_property
 
 from tailscope.directives.matching.designators import (
+    SERIES_SUFFIX,
     Designator,
     find_mentioned_keys,
     parse_alternate_designators,
@@ -115,11 +116,17 @@ class DirectiveIndex:
 
 
 def group_by_mention(directives: list[IndexedDirective]) -> dict[str, list[IndexedDirective]]:
-    """Map each key in an applicability text to the current directives that have it there."""
+    """Map each key in an applicability text or a title to the current directives that have it."""
     directives_by_key: dict[str, list[IndexedDirective]] = {}
     for directive in directives:
         if directive.is_current:
-            for key in find_mentioned_keys(directive.applicability):
+            # A title's "CF34 Series" summarizes the listed variants and adds no others.
+            title_keys = {
+                key
+                for key in find_mentioned_keys(directive.title)
+                if not key.endswith(SERIES_SUFFIX)
+            }
+            for key in find_mentioned_keys(directive.applicability) | title_keys:
                 directives_by_key.setdefault(key, []).append(directive)
     return directives_by_key
 

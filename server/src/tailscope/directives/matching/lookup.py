@@ -22,6 +22,8 @@ from tailscope.directives.matching.index import (
     Spelling,
 )
 
+MAKE_SEPARATOR = " / "
+
 ModelMatches = dict[ListedModel, set[IndexedDirective]]
 """The matched models, each with its directives for the manufacturer in question."""
 
@@ -35,7 +37,7 @@ def merge_matches(all_matches: Iterable[ModelMatches]) -> ModelMatches:
 
 
 class ModelLookup:
-    """An empty `make` matches every manufacturer.
+    """An empty `make` matches every manufacturer. MAKE_SEPARATOR joins alternative makes.
 
     With `is_make_required=False`, a distinctive designator that only one manufacturer uses matches
     under any make, which covers licensees and rebuilders.
@@ -48,7 +50,9 @@ class ModelLookup:
         self.families = find_families(make) | find_families(get_display_make(kind, make))
         self._index = index
         self._kind = kind
-        self._make_words = split_words(make)
+        self._first_make_words = {
+            word for name in make.split(MAKE_SEPARATOR) for word in split_words(name)[:1]
+        }
         self._is_make_required = is_make_required
 
     def resolve_aliases(self, designator: Designator) -> list[Designator]:
@@ -74,6 +78,17 @@ class ModelLookup:
         """For a designator that no directive lists: its variants, or else its longest base."""
         return self.find_variants(designator) or next(iter(self.find_bases(designator)), {})
 
+    def find_series_members(self, series: Designator) -> ModelMatches:
+        """A330-300 finds A330-301 and A330-343."""
+        if not series.key.endswith("00"):
+            return {}
+        variants = self.find_variants(parse_designator(" ".join(series.tokens[:-1])))
+        return {
+            model: directives
+            for model, directives in variants.items()
+            if is_in_series(model.designator, series)
+        }
+
     def find_series_entries(self, designators: list[Designator]) -> ModelMatches:
         """A320-214 finds A320 SERIES (ALL)."""
         return {
@@ -86,7 +101,7 @@ class ModelLookup:
 
     def find_joint_listings(self, designator: Designator) -> ModelMatches:
         """Find the directives with this make and this designator, whoever else uses it."""
-        if not self._make_words:
+        if not self._first_make_words:
             return {}
         return {
             model: directives
@@ -104,7 +119,7 @@ class ModelLookup:
         }
 
     def find_mentions(self, keys: Iterable[str]) -> set[IndexedDirective]:
-        """Return the manufacturer's directives whose applicability text has one of `keys`."""
+        """Return the manufacturer's directives whose applicability or title has one of `keys`."""
         return {
             directive
             for key in keys
@@ -115,7 +130,8 @@ class ModelLookup:
     def is_make_named(self, directive: IndexedDirective) -> bool:
         if self.families:
             return not self.families.isdisjoint(directive.families)
-        return all(word in directive.make_words for word in self._make_words[:1])
+        words = self._first_make_words
+        return not words or not words.isdisjoint(directive.make_words)
 
     def is_own_model(self, model: ListedModel) -> bool:
         if self.families and model.owners:
@@ -125,7 +141,7 @@ class ModelLookup:
     def select_directives(self, model: ListedModel, matched_key: str) -> set[IndexedDirective]:
         """Return the directives that mean this manufacturer's product when they list `model`."""
         is_same_kind = model.kind == self._kind
-        if not self._make_words:
+        if not self._first_make_words:
             return model.directives if is_same_kind else set()
 
         owners = model.get_owners(self._kind)
@@ -138,8 +154,12 @@ class ModelLookup:
                 for directive in model.directives
                 if directive.families & self.families or directive.families.isdisjoint(owners)
             }
+        is_make_optional = not self._is_make_required and is_distinctive_key(matched_key)
+        # A name that only appliance directives list can be a product of any kind.
+        if is_make_optional and model.kind == "appliance" and model.designator.key == matched_key:
+            return model.directives
         if is_same_kind and len(owners) <= 1:
-            if not self._is_make_required and is_distinctive_key(matched_key):
+            if is_make_optional:
                 return model.directives
             if not (owners and self.families) and any(map(self.is_make_named, model.directives)):
                 return model.directives

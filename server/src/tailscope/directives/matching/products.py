@@ -66,12 +66,15 @@ def match_airframe(
         # A name in historical directives is a real model or type (BAe 146), so it has no base.
         is_known = any(listed_model.kind == "aircraft" for listed_model in equal_matches)
         find_models = lookup.find_variants if is_known else lookup.find_closest
-        closest_matches = merge_matches(map(find_models, designators))
+        closest_matches = merge_matches(
+            lookup.find_series_members(item) or find_models(item) for item in designators
+        )
     matches = merge_matches([equal_matches, closest_matches])
+    names = [*designators, *(listed_model.designator for listed_model in equal_matches)]
     return ProductMatch(
         models=complete_matches(any_make_lookup, matches, designators),
         make_directives=lookup.find_make_directives(),
-        text_directives=lookup.find_mentions(item.key for item in designators),
+        text_directives=lookup.find_mentions(name.key for name in names),
         is_approximate=bool(closest_matches),
     )
 
@@ -106,7 +109,7 @@ def is_engine_series(lookup: ModelLookup, model: str) -> bool:
 
 def match_engine(index: DirectiveIndex, make: str, model: str) -> ProductMatch:
     match = find_engine_models(ModelLookup(index, "engine", make), model)
-    if match.models or match.series_models:
+    if any(listed_model.owners for listed_model in (*match.models, *match.series_models)):
         return match
     return find_engine_models(ModelLookup(index, "engine", make, is_make_required=False), model)
 
@@ -148,8 +151,9 @@ def find_engine_models(lookup: ModelLookup, model: str) -> ProductMatch:
         for designator in lookup.resolve_aliases(parse_designator(name))
     ]
     matches = merge_matches(map(find_models, designators))
-    families = lookup.families.union(*(listed_model.owners for listed_model in matches))
-    if any(family.is_piston for family in families):
+    # The model's owner decides, because Rolls-Royce and Lycoming built pistons and turbines.
+    owners = {owner for listed_model in matches for owner in listed_model.owners}
+    if any(family.is_piston for family in owners or lookup.families):
         related = [find_series(get_displacement_series(item)) for item in designators]
     else:
         # Turbine variants differ widely (PT6A-28, PT6A-67), so only the base models are related.

@@ -27,12 +27,18 @@ def list_makes(model: ListedModel, kind: ProductKind, make: str) -> list[str]:
     owners = model.get_owners(kind)
     if families := owners & get_make_finder(kind).find_families(make) or owners:
         return sorted(family.name for family in families)
+    pattern_names = {
+        family.name
+        for directive in model.directives
+        for family in directive.families
+        if family.kind == kind and family.matches_model_pattern(model.designator.key)
+    }
     names_by_directive = (
         {family.name for family in directive.families if family.kind == kind} or {*directive.makes}
         for directive in model.directives
     )
-    common_names = set.intersection(*names_by_directive)
-    return list(common_names) if len(common_names) == 1 else [""]
+    names = pattern_names or set.intersection(*names_by_directive)
+    return list(names) if len(names) == 1 else [""]
 
 
 def build_choices(

@@ -5,6 +5,7 @@ from dataclasses import dataclass, field
 from tailscope.aircraft.service import Aircraft
 from tailscope.directives.matching.families import ProductKind
 from tailscope.directives.matching.index import DirectiveIndex
+from tailscope.directives.matching.lookup import MAKE_SEPARATOR
 from tailscope.directives.matching.products import (
     ProductMatch,
     match_airframe,
@@ -46,7 +47,7 @@ def describe_match(
 def identify_airframe(index: DirectiveIndex, aircraft: Aircraft) -> IdentifiedProduct:
     model = aircraft.model
     codes = aircraft.codes[:1]
-    make = " / ".join([model.make, *(code.registry_make for code in codes)])
+    make = MAKE_SEPARATOR.join([model.make, *(code.registry_make for code in codes)])
     # A balloon's designator is its volume, and a drone's or homebuilt's is the builder's choice.
     is_homebuilt = aircraft.certification == "amateur_built"
     is_make_required = is_homebuilt or model.configuration in ("balloon", "drone")

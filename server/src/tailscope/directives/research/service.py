@@ -13,6 +13,7 @@ from tailscope.datasets.service import get_dataset_status
 from tailscope.directives.matching.categories import load_categories
 from tailscope.directives.matching.index import IndexedDirective
 from tailscope.directives.matching.loading import get_directives_by_category, get_index
+from tailscope.directives.research.caches import load_summaries
 from tailscope.directives.research.identification import (
     IdentifiedProduct,
     identify_airframe,
@@ -28,7 +29,6 @@ from tailscope.directives.research.schemas import (
     ProductResearch,
     ResearchedAircraft,
 )
-from tailscope.directives.research.summaries import load_summaries
 from tailscope.directives.serials import match_serial
 from tailscope.errors import InvalidInputError
 

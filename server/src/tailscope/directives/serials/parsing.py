@@ -11,6 +11,7 @@ from tailscope.directives.serials import wording
 from tailscope.directives.serials.ranges import SerialRange, create_range
 from tailscope.directives.serials.sections import (
     Section,
+    get_model_key,
     get_model_keys,
     split_joined_cells,
     split_sections,
@@ -72,6 +73,7 @@ EXCEPTION_END_PATTERN = re.compile(
     """,
     re.VERBOSE,
 )
+RANGE_PATTERN = re.compile(r"(?<!\S)(\S+) (?:THROUGH|THRU) (\S+)")
 COMPLETE_ENDING_PATTERN = re.compile(
     r"(?:[.;)\"'”’]|\d\w*|CATEGORY|INCLUSIVE|AIRPLANES|SERIALS) *$"
 )
@@ -191,11 +193,22 @@ def ends_in_exception(section: Section) -> bool:
     return re.search(r"\bEXCEPT [^;.\d]*$", " ".join([*section.tokens, ""])) is not None
 
 
-def is_unrestricted(text: str) -> bool:
+def remove_model_ranges(text: str, listed_keys: frozenset[str]) -> str:
+    """Remove ranges of models, such as "172A THROUGH 172P", which are not ranges of serials."""
+
+    def replace_range(match: re.Match[str]) -> str:
+        first_key, last_key = map(get_model_key, match.groups())
+        is_model_range = {first_key, last_key} <= listed_keys and not last_key.isdigit()
+        return "" if is_model_range else match[0]
+
+    return RANGE_PATTERN.sub(replace_range, text)
+
+
+def is_unrestricted(text: str, listed_keys: frozenset[str]) -> bool:
     """A directive that names no serials covers all of them (FAA Advisory Circular 39-7D)."""
     if "ALL_SERIALS" in text:
         return not wording.QUALIFIED_ALL_SERIALS_PATTERN.search(text)
-    return not wording.RESTRICTION_PATTERN.search(text)
+    return not wording.RESTRICTION_PATTERN.search(remove_model_ranges(text, listed_keys))
 
 
 @lru_cache(maxsize=PARSE_CACHE_SIZE)
@@ -204,12 +217,12 @@ def parse_applicability(paragraph: str, listed_models: tuple[str, ...]) -> Appli
     is_truncated = TRUNCATION_MARK in text or not COMPLETE_ENDING_PATTERN.search(text[-30:])
     if is_truncated or wording.DEFERRAL_PATTERN.search(text):
         return Applicability()
-    if "SERIAL " not in text and is_unrestricted(text):
+    listed_keys = get_model_keys(listed_models)
+    if "SERIAL " not in text and is_unrestricted(text, listed_keys):
         return Applicability(covers_all_serials=True)
     if "SERIAL" not in text:
         return Applicability()
 
-    listed_keys = get_model_keys(listed_models)
     tokens = wording.split_tokens(text)
     text = " ".join(tokens)
     if wording.NEGATION_PATTERN.search(text):

@@ -58,7 +58,8 @@ DEFERRAL_PATTERN = re.compile(
 RESTRICTION_PATTERN = re.compile(
     r"""
     \b(?:
-      CERTAIN | MANUFACTURED | DELIVERED | PRODUCED | BUILT | ISSUED | DATE\ OF | PRIOR\ TO
+      CERTAIN | DELIVERED | PRODUCED | BUILT | ISSUED | DATE\ OF | PRIOR\ TO
+    | MANUFACTURED (?!\ BY\ \D*$)  # A maker's name without a date or a number restricts nothing.
     | AND\ (?:UP|SUBSEQUENT|BELOW) | (?<!\)\ )(?:THROUGH|THRU) | (?<!PART\ )NUMBERS
     | TABLES? | FIGURES? | APPENDIX | BELOW
     )\b
