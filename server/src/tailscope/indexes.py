@@ -9,6 +9,7 @@ from sqlalchemy.orm import Session, sessionmaker
 
 from tailscope.aircraft.search.service import model_index_cache
 from tailscope.directives.matching.loading import get_directives_by_category, get_index
+from tailscope.directives.research.caches import fill_caches_once
 from tailscope.directives.search import index_cache
 from tailscope.directives.service import graph_cache
 from tailscope.traffic.airports import load_airport_index
@@ -24,6 +25,7 @@ INDEX_GETTERS: list[Callable[[Session], object]] = [
     index_cache.get_value,
     graph_cache.get_value,
     get_directives_by_category,
+    fill_caches_once,
 ]
 
 
