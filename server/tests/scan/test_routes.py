@@ -2,6 +2,7 @@
 
 import tempfile
 from concurrent.futures import ThreadPoolExecutor, as_completed
+from datetime import timedelta
 from unittest.mock import Mock
 
 import pytest
@@ -9,7 +10,7 @@ from PIL import ExifTags, Image, ImageFilter
 
 from tailscope.images import MAX_IMAGE_BODY_BYTES, MAX_IMAGE_BYTES
 from tailscope.scan.queue import ScanQueue
-from tailscope.scan.routes import SCAN_RATE_LIMIT
+from tailscope.scan.routes import SCANS_PER_CLIENT
 from tests.aircraft.factories import create_model, create_registration
 from tests.scan.factories import draw_aircraft, encode_image
 
@@ -40,6 +41,16 @@ def test_each_candidate_has_its_year_make_and_model(client, session):
         (item["tailNumber"], item["year"], item["model"]["make"], item["model"]["model"])
         for item in (candidate["registration"] for candidate in candidates)
     ] == [("N4058J", 1966, "Cessna", "150G"), ("N405BJ", 2004, "Cirrus", "SR22")]
+
+
+def test_a_candidate_has_the_same_summary_as_its_search_result(client, session, clock):
+    create_registration(session, "N12345", expiration_date=clock().date() - timedelta(days=1))
+    session.commit()
+
+    [candidate] = post_scan(client, encode_image(draw_aircraft("N12345"))).json()["candidates"]
+
+    assert candidate["registration"]["status"] == "past_expiration"
+    assert [candidate["registration"]] == client.get("/search?q=N12345").json()["registrations"]
 
 
 def test_a_number_is_read_before_the_registry_is_imported(client):
@@ -127,8 +138,8 @@ def test_a_body_over_the_byte_limit_is_rejected(client):
 
 
 def test_a_scan_over_the_rate_limit_is_rejected(app, client):
-    for _ in range(SCAN_RATE_LIMIT.rate.amount - 1):
-        app.state.rate_limiter.enforce_limit(SCAN_RATE_LIMIT, "testclient")
+    for _ in range(SCANS_PER_CLIENT.rate.amount - 1):
+        app.state.rate_limiter.enforce_limit(SCANS_PER_CLIENT, "testclient")
 
     assert [post_scan(client, b"").status_code for _ in range(2)] == [422, 429]
 

@@ -14,8 +14,8 @@ from tailscope.traffic.service import list_targets_in_range
 DEFAULT_RANGE_NM = 10
 MAX_QUERY_LENGTH = 100
 # One scope polls 12 times a minute, so this allows 250 phones behind one address.
-TRAFFIC_RATE_LIMIT = RateLimit(
-    name="traffic",
+POLLS_PER_CLIENT = RateLimit(
+    name="traffic_polls_per_client",
     rate=RateLimitItemPerMinute(3000),
     message="Too many traffic requests from this network. Try again in a minute.",
 )
@@ -37,7 +37,7 @@ async def get_traffic(
     lon: Annotated[float, Query(ge=-180, le=180)],
     nm: Annotated[float, Query(gt=0, le=MAX_RANGE_NM)] = DEFAULT_RANGE_NM,
 ) -> TrafficResponse:
-    rate_limiter.enforce_limit(TRAFFIC_RATE_LIMIT, client_address)
+    rate_limiter.enforce_limit(POLLS_PER_CLIENT, client_address)
     center = Position(lat, lon)
     traffic = await cache.get_traffic(center, nm)
     snapshot = traffic.snapshot
