@@ -7,16 +7,19 @@ import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 import { radius, spacing, tones, useColors, type Tone } from './theme';
+import { useAnnouncement } from './useAnnouncement';
 
 type BannerProps = { tone: Tone; icon: IconName; title: string; message?: string; action?: Action };
 
 export function Banner({ tone, icon, title, message, action }: BannerProps): ReactNode {
   const colors = useColors();
   const { foreground, background } = tones[tone];
+  // Other tones are standing notices, which several mounted screens show at once.
+  useAnnouncement(tone === 'danger' ? [title, message].join('\n') : undefined);
   return (
     <Row gap="md" style={[styles.banner, { backgroundColor: colors[background] }]}>
       <Icon name={icon} size={20} color={foreground} />
-      <Column fill accessible role="alert" aria-live="polite" style={styles.text}>
+      <Column fill accessible role="alert" style={styles.text}>
         <Text variant="captionStrong" color={foreground}>
           {title}
         </Text>

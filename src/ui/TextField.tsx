@@ -9,6 +9,7 @@ import {
 import { Input, type InputProps } from './Input';
 import { Column } from './Stack';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 type TextFieldProps = InputProps & {
   label: string;
@@ -21,6 +22,7 @@ type TextFieldProps = InputProps & {
 };
 
 export function TextField({ label, hint, error, unit, fill, ...props }: TextFieldProps): ReactNode {
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Column gap="xs" fill={fill}>
       <Text aria-hidden variant="captionStrong" color="textSecondary">
@@ -34,7 +36,7 @@ export function TextField({ label, hint, error, unit, fill, ...props }: TextFiel
         {...props}
       />
       {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">
+        <Text role="alert" variant="caption" color="danger">
           {error}
         </Text>
       ) : null}
