@@ -8,11 +8,10 @@ from functools import cached_property
 from pathlib import Path
 
 from sqlalchemy import select
-from sqlalchemy.orm import Session
 
 from tailscope.aircraft.models import AircraftModel, Configuration, Registration
 from tailscope.clock import Clock
-from tailscope.database import create_database_engine
+from tailscope.database import open_session
 from tailscope.traffic.feed import FeedReply, Snapshot
 from tailscope.traffic.geometry import Position
 from tailscope.traffic.schemas import TrafficTarget
@@ -94,10 +93,8 @@ def load_registered_flights(data_directory: Path) -> list[Flight]:
         .order_by(Registration.tail_number)
         .limit(MAX_REGISTERED_FLIGHT_COUNT)
     )
-    engine = create_database_engine(data_directory)
-    with Session(engine) as session:
+    with open_session(data_directory) as session:
         registrations = session.scalars(statement).all()
-    engine.dispose()
     return [
         Flight(
             icao24=registration.mode_s_code.lower(),

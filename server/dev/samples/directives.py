@@ -5,7 +5,6 @@ are model-written paraphrases, and the model lists are cut down to the sample pr
 directive has a summary only if the available text says more than its subject.
 """
 
-import tomllib
 from datetime import date
 from hashlib import sha256
 from pathlib import Path
@@ -20,6 +19,7 @@ from tailscope.directives.importer import rebuild_derived_data
 from tailscope.directives.models import Directive
 from tailscope.directives.numbers import get_sort_key
 from tailscope.settings import Settings
+from tailscope.toml_files import read_toml
 
 DATA_DIRECTORY = Path(__file__).parent / "directive_data"
 SOURCE_DATE = date(2026, 8, 30)
@@ -40,7 +40,7 @@ def load_sample_directives(session: Session, _settings: Settings) -> None:
     directives = [
         build_directive(columns)
         for path in sorted(DATA_DIRECTORY.glob("*.toml"))
-        for columns in tomllib.loads(path.read_text(encoding="utf-8"))["directives"]
+        for columns in read_toml(path)["directives"]
     ]
     session.add_all(directives)
     rebuild_derived_data(session)

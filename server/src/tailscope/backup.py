@@ -8,9 +8,9 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 from sqlalchemy import select
-from sqlalchemy.orm import Session, load_only
+from sqlalchemy.orm import load_only
 
-from tailscope.database import REFERENCE_DATABASE_NAME, USER_DATABASE_NAME, create_database_engine
+from tailscope.database import REFERENCE_DATABASE_NAME, USER_DATABASE_NAME, open_session
 from tailscope.listings.models import Listing, ListingPhoto
 from tailscope.listings.photo_files import MAX_SIDES_PX, get_photo_path
 from tailscope.settings import Settings
@@ -41,16 +41,12 @@ def list_photo_paths(data_directory: Path) -> set[Path]:
     query = (
         select(Listing, ListingPhoto.id).join(Listing.photos).options(load_only(Listing.seller_id))
     )
-    engine = create_database_engine(data_directory)
-    try:
-        with Session(engine) as session:
-            return {
-                get_photo_path(settings, listing, photo_id, size).relative_to(data_directory)
-                for listing, photo_id in session.execute(query)
-                for size in MAX_SIDES_PX
-            }
-    finally:
-        engine.dispose()
+    with open_session(data_directory) as session:
+        return {
+            get_photo_path(settings, listing, photo_id, size).relative_to(data_directory)
+            for listing, photo_id in session.execute(query)
+            for size in MAX_SIDES_PX
+        }
 
 
 def copy_existing_files(paths: set[Path], source: Path, target: Path) -> set[Path]:

@@ -8,11 +8,13 @@ write. A read followed by a write is not atomic: use one UPDATE statement or a u
 """
 
 import sqlite3
+from collections.abc import Iterator
+from contextlib import contextmanager
 from datetime import UTC, datetime
 from pathlib import Path
 
 from sqlalchemy import URL, DateTime, Dialect, Engine, MetaData, TypeDecorator, create_engine, event
-from sqlalchemy.orm import DeclarativeBase, registry
+from sqlalchemy.orm import DeclarativeBase, Session, registry
 from sqlalchemy.pool import ConnectionPoolEntry
 
 REFERENCE_SCHEMA = "reference"
@@ -80,6 +82,17 @@ def create_database_engine(
         connection.execute("PRAGMA main.synchronous=FULL")
 
     return engine
+
+
+@contextmanager
+def open_session(data_directory: Path) -> Iterator[Session]:
+    """Yield a session with its own engine, for work outside a request. The caller commits."""
+    engine = create_database_engine(data_directory)
+    try:
+        with Session(engine) as session:
+            yield session
+    finally:
+        engine.dispose()
 
 
 def truncate_reference_wal(engine: Engine) -> None:

@@ -46,11 +46,6 @@ class NotFoundError(ApiError):
     code = "not_found"
 
 
-class ConflictError(ApiError):
-    status_code = HTTPStatus.CONFLICT
-    code = "conflict"
-
-
 class InvalidInputError(ApiError):
     status_code = HTTPStatus.UNPROCESSABLE_ENTITY
     code = "invalid_input"

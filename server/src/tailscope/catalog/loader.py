@@ -12,6 +12,7 @@ from tailscope.aircraft.identifiers import build_model_id
 from tailscope.catalog.certificates import CatalogModel, TypeCertificate
 from tailscope.catalog.schemas import CatalogRecord
 from tailscope.catalog.tables import HandbookTable
+from tailscope.toml_files import read_toml
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 
@@ -40,7 +41,7 @@ def read_records(directory: Path, record_type: type[Record]) -> list[Record]:
     records = []
     for path in sorted(directory.glob("*.toml")):
         try:
-            records.append(record_type.model_validate(tomllib.loads(path.read_text("utf-8"))))
+            records.append(record_type.model_validate(read_toml(path)))
         except (tomllib.TOMLDecodeError, ValidationError) as error:
             raise CatalogError(f"{path.name}: {error}") from error
     return records
@@ -73,7 +74,7 @@ def validate_sources(model: CatalogModel, source_titles: dict[str, str]) -> None
 
 
 def load_catalog(directory: Path) -> Catalog:
-    source_titles = tomllib.loads((directory / "sources.toml").read_text("utf-8"))
+    source_titles = read_toml(directory / "sources.toml")
     entries = [
         CatalogEntry(certificate, model)
         for certificate in read_records(directory / "certificates", TypeCertificate)

@@ -2,7 +2,9 @@
 
 from collections.abc import Iterator
 from contextlib import contextmanager
+from http import HTTPStatus
 
+import httpx2
 from rich.progress import Progress
 from sqlalchemy.orm import Session
 from tenacity import retry, retry_if_exception_type, stop_after_attempt, wait_exponential
@@ -21,7 +23,11 @@ class DataImportError(Exception):
 
 
 class TransientDownloadError(DataImportError):
-    """A timeout, connection failure or 5xx status, which a later attempt may not meet."""
+    """A timeout, a connection failure, or status 429 or 5xx. retry_download retries it."""
+
+
+def is_transient_failure(response: httpx2.Response) -> bool:
+    return response.is_server_error or response.status_code == HTTPStatus.TOO_MANY_REQUESTS
 
 
 retry_download = retry(

@@ -33,7 +33,7 @@ INCREMENTAL_OVERLAP = timedelta(hours=1)
 
 
 @dataclass
-class Listing:
+class DocumentListing:
     """What the pages of one import contained."""
 
     ids: list[str] = field(default_factory=list)
@@ -62,8 +62,8 @@ def rebuild_derived_data(session: Session) -> None:
     rebuild_keyword_index(session)
 
 
-def upsert_pages(session: Session, directory: Path, progress: Progress) -> Listing:
-    listing = Listing()
+def upsert_pages(session: Session, directory: Path, progress: Progress) -> DocumentListing:
+    listing = DocumentListing()
     for document_type in DOCUMENT_TYPES:
         for page in read_pages(directory, document_type, progress):
             documents = [document for document in page if document.number != NOTE_NUMBER]

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from tailscope.aircraft.identifiers import normalize_designator
 from tailscope.aircraft.models import AircraftModel, Registration
-from tailscope.aircraft.naming.makes import find_listed_make
+from tailscope.aircraft.naming.makes import normalize_typed_make
 from tailscope.aircraft.responses import summarize_registration
 from tailscope.aircraft.schemas import ModelSummary
 from tailscope.aircraft.search.service import resolve_model, search_models
@@ -36,7 +36,7 @@ class ModelIdentity:
 
 def get_make_key(make: str) -> str:
     """Return one key for all known spellings of `make`, such as "Beech" and "Beechcraft"."""
-    return normalize_designator(find_listed_make(make.upper()) or make)
+    return normalize_designator(normalize_typed_make(make))
 
 
 def get_family_name(make: str, family: str) -> str:
@@ -53,7 +53,7 @@ def list_matching_variants(session: Session, make: str, model: str) -> list[Mode
 
     Trailing words that no model has, such as the conversion in "M20K 252TSE", are ignored.
     """
-    make = find_listed_make(make.upper()) or make
+    make = normalize_typed_make(make)
     words = model.split()
     for word_count in range(len(words), 0, -1):
         if matches := search_models(session, " ".join([make, *words[:word_count]])):
@@ -97,7 +97,7 @@ def is_variant_uncertain(session: Session, listing: Listing) -> bool:
     # "172" is the family's first model, but in 1978 it means the 172N.
     if listing.model_key != listing.family_key:
         return False
-    commonest_model_id = session.scalar(
+    most_common_model_id = session.scalar(
         select(AircraftModel.id)
         .where(
             AircraftModel.family == listing.family,
@@ -107,7 +107,7 @@ def is_variant_uncertain(session: Session, listing: Listing) -> bool:
         .order_by(AircraftModel.registration_count.desc())
         .limit(1)
     )
-    return commonest_model_id not in (None, listing.model_id)
+    return most_common_model_id not in (None, listing.model_id)
 
 
 def identify_model(

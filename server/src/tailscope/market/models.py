@@ -6,8 +6,8 @@ from tailscope.database import Base
 class MarketRevision(Base):
     """Identifies the current content of one model's listings, for cache invalidation.
 
-    Triggers on the listings table write these rows, so a moderator's SQL, a cascading delete and
-    another server process all invalidate the cache.
+    Triggers on the listings table write these rows, so a moderator's SQL and a cascading delete
+    also invalidate the cache.
     """
 
     __tablename__ = "market_revisions"

@@ -15,6 +15,10 @@ OUTLIER_FACTOR = 5
 SortedPrices = NDArray[np.int64]
 
 
+def is_comparable_price(price_usd: int) -> bool:
+    return MIN_PRICE_USD <= price_usd <= MAX_PRICE_USD
+
+
 def compute_percentile(prices_usd: SortedPrices, percent: int) -> float:
     """Interpolate between the two nearest ranks. np.percentile would scan every price."""
     index, remainder = divmod((len(prices_usd) - 1) * percent, 100)

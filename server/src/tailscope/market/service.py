@@ -32,7 +32,7 @@ MAX_POINT_COUNT = 60
 
 def estimate_listing_price(table: ComparableTable, listing: Listing) -> PriceEstimate | None:
     """A price outside the comparable range, such as $1 for "make an offer", is not compared."""
-    if not prices.MIN_PRICE_USD <= listing.price_usd <= prices.MAX_PRICE_USD:
+    if not prices.is_comparable_price(listing.price_usd):
         return None
     return prices.estimate_price(table.rows["price_usd"][table.select_rows(listing.year, listing)])
 

@@ -1,15 +1,15 @@
 """Finds airports by identifier, name or city in the airportsdata package."""
 
 import re
-import tomllib
 import unicodedata
 from dataclasses import dataclass
 from functools import cache
-from importlib.resources import files
 from itertools import islice
+from pathlib import Path
 
 import airportsdata
 
+from tailscope.toml_files import read_toml
 from tailscope.traffic.schemas import Airport
 
 MAX_RESULT_COUNT = 8
@@ -79,7 +79,7 @@ def load_airport_index() -> AirportIndex:
         if len(record["lid"]) == 3:
             records_by_code.setdefault("K" + record["lid"], [record])
 
-    state_codes = tomllib.loads((files(__package__) / "state_codes.toml").read_text("utf-8"))
+    state_codes = read_toml(Path(__file__).parent / "state_codes.toml")
     entries = [
         build_search_entry(record, state_codes.get(record["subd"], "")) for record in records
     ]

@@ -3,11 +3,12 @@ import re
 import pytest
 
 from tailscope.directives.matching.families import (
+    DATA_DIRECTORY,
     PRODUCT_KINDS,
     get_make_finder,
     load_families,
-    read_data_file,
 )
+from tailscope.toml_files import read_toml
 
 
 @pytest.mark.parametrize(
@@ -29,7 +30,7 @@ def test_make_finds_its_families(make, expected_names):
 
 @pytest.mark.parametrize("kind", PRODUCT_KINDS)
 def test_every_alias_table_belongs_to_a_family(kind):
-    alias_tables = read_data_file("model_aliases.toml").get(kind, {})
+    alias_tables = read_toml(DATA_DIRECTORY / "model_aliases.toml").get(kind, {})
 
     assert alias_tables.keys() <= {family.name for family in load_families(kind)}
 

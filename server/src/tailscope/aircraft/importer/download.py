@@ -10,6 +10,7 @@ from tailscope.datasets.importing import (
     DOWNLOAD_TIMEOUT_SECONDS,
     DataImportError,
     TransientDownloadError,
+    is_transient_failure,
     retry_download,
 )
 from tailscope.settings import Settings
@@ -21,7 +22,7 @@ MAX_ARCHIVE_BYTES = 1024**3
 
 def validate_status(response: httpx2.Response) -> None:
     message = f"{response.url} answered HTTP {response.status_code}."
-    if response.is_server_error or response.status_code == HTTPStatus.TOO_MANY_REQUESTS:
+    if is_transient_failure(response):
         raise TransientDownloadError(message)
     if response.status_code == HTTPStatus.FORBIDDEN:
         raise DataImportError(

@@ -1,11 +1,12 @@
 """Reads the TOML files in the data directory."""
 
-import tomllib
 from pathlib import Path
 from typing import Any
+
+from tailscope.toml_files import read_toml
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 
 
 def read_data_file(relative_path: str) -> dict[str, Any]:
-    return tomllib.loads((DATA_DIRECTORY / relative_path).read_text(encoding="utf-8"))
+    return read_toml(DATA_DIRECTORY / relative_path)

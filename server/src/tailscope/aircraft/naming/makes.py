@@ -15,11 +15,12 @@ LEGAL_FORM_PATTERN = re.compile(rf"[ &]+({'|'.join(WORDS['legal_forms'])})\b.*")
 REBUILDER_PATTERN = re.compile(r"[/(](?!PTY|PVT).*")
 # A middle initial or a generational suffix: "DOE JOHN Q", "JOHN Q DOE", "DOE JOHN JR".
 PERSONAL_NAME_PATTERN = re.compile(r"\w{2,} (\w+ )?([A-Z]|JR|SR)( \w+)?")
+MAKE_DATA = read_data_file("makes.toml")
 MAKES_BY_SPELLING: dict[str, str] = {
     normalize_designator(spelling): make
-    for make, spellings in read_data_file("makes.toml")["spellings"].items()
+    for make, spellings in MAKE_DATA["spellings"].items()
     for spelling in [make, *spellings]
-} | {normalize_designator(make): make for make in read_data_file("makes.toml")["other_makes"]}
+} | {normalize_designator(make): make for make in MAKE_DATA["other_makes"]}
 
 
 def remove_rebuilder(registry_make: str) -> str:
@@ -49,6 +50,11 @@ def find_listed_make(registry_make: str, *, is_manufacturer: bool = False) -> st
         ):
             return make
     return None
+
+
+def normalize_typed_make(make: str) -> str:
+    """Return "Beech" for "beechcraft", or `make` itself if makes.toml does not list it."""
+    return find_listed_make(make.upper()) or make
 
 
 @lru_cache(maxsize=2048)

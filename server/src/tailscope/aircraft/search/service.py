@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from tailscope.aircraft.identifiers import build_model_id, normalize_designator, split_words
 from tailscope.aircraft.models import AircraftModel, ModelCode, Registration
-from tailscope.aircraft.naming.makes import find_listed_make
+from tailscope.aircraft.naming.makes import normalize_typed_make
 from tailscope.aircraft.naming.model_names import PLACEHOLDER_MAKES, name_factory_model
 from tailscope.aircraft.responses import get_effective_status, summarize_model
 from tailscope.aircraft.schemas import ModelSummary, RegistrationSummary
@@ -119,7 +119,7 @@ def resolve_model(session: Session, make: str, model: str) -> AircraftModel | No
     "Cessna", "Skyhawk" names several models.
     """
     # Searching for "Piper Aircraft" would find only the models registered under that spelling.
-    make = find_listed_make(make.upper()) or make
+    make = normalize_typed_make(make)
     name = name_factory_model(make, model.upper())
     if exact_match := session.get(AircraftModel, build_model_id(*name)):
         return exact_match

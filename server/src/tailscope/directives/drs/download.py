@@ -11,6 +11,7 @@ from tailscope.datasets.importing import (
     DOWNLOAD_TIMEOUT_SECONDS,
     DataImportError,
     TransientDownloadError,
+    is_transient_failure,
     retry_download,
 )
 from tailscope.directives.drs.documents import DOCUMENT_TYPES, DocumentType
@@ -51,7 +52,7 @@ def fetch_page(
         raise TransientDownloadError(f"{request_name} failed: {type(error).__name__}.") from error
 
     failure = f"{request_name} returned status {response.status_code}."
-    if response.is_server_error or response.status_code == HTTPStatus.TOO_MANY_REQUESTS:
+    if is_transient_failure(response):
         raise TransientDownloadError(failure)
     if response.status_code == HTTPStatus.FORBIDDEN:
         raise DataImportError(f"{failure} Check TAILSCOPE_DRS_API_KEY: keys expire after a year.")

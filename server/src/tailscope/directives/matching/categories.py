@@ -4,8 +4,9 @@ import re
 from dataclasses import dataclass
 from functools import cache, cached_property
 
-from tailscope.directives.matching.families import read_data_file
+from tailscope.directives.matching.families import DATA_DIRECTORY
 from tailscope.directives.matching.index import DirectiveIndex, IndexedDirective
+from tailscope.toml_files import read_toml
 
 FALLBACK_CATEGORY_ID = "other"
 MIN_ACCESSORY_ENGINE_COUNT = 20
@@ -32,7 +33,7 @@ class Category:
 def load_categories() -> dict[str, Category]:
     return {
         category_id: Category(id=category_id, **fields)
-        for category_id, fields in read_data_file("equipment_categories.toml").items()
+        for category_id, fields in read_toml(DATA_DIRECTORY / "equipment_categories.toml").items()
     }
 
 

@@ -1,18 +1,20 @@
 """Manufacturer families: the names under which one line of products has been built and held."""
 
 import re
-import tomllib
 from collections import defaultdict
 from collections.abc import Iterable
 from dataclasses import dataclass, field
 from functools import cache, cached_property
-from importlib.resources import files
-from typing import Any, Literal, get_args
+from pathlib import Path
+from typing import Literal, get_args
 
 from tailscope.aircraft.identifiers import normalize_designator
 from tailscope.aircraft.naming import engine_names
 from tailscope.aircraft.naming.makes import find_listed_make
 from tailscope.directives.matching.designators import normalize_name
+from tailscope.toml_files import read_toml
+
+DATA_DIRECTORY = Path(__file__).parent / "data"
 
 ProductKind = Literal["aircraft", "engine", "propeller"]
 PRODUCT_KINDS: tuple[ProductKind, ...] = get_args(ProductKind)
@@ -81,17 +83,12 @@ class FamilyFinder:
         return self._names_by_key.get(key)
 
 
-def read_data_file(file_name: str) -> dict[str, Any]:
-    path = files("tailscope.directives.matching") / "data" / file_name
-    return tomllib.loads(path.read_text(encoding="utf-8"))
-
-
 @cache
 def load_families(kind: ProductKind) -> list[Family]:
-    aliases_by_family = read_data_file("model_aliases.toml").get(kind, {})
+    aliases_by_family = read_toml(DATA_DIRECTORY / "model_aliases.toml").get(kind, {})
     return [
         Family(kind=kind, name=name, aliases=aliases_by_family.get(name, {}), **fields)
-        for name, fields in read_data_file(f"{kind}_families.toml").items()
+        for name, fields in read_toml(DATA_DIRECTORY / f"{kind}_families.toml").items()
     ]
 
 

@@ -21,7 +21,7 @@ from tailscope.directives.serials.sections import get_model_keys, has_digit
 
 
 @dataclass(frozen=True, kw_only=True)
-class Aircraft:
+class AircraftSerial:
     serial: str
     model_keys: frozenset[str]
 
@@ -56,7 +56,7 @@ def has_all_serials(group: ModelGroup) -> bool:
     return is_unqualified and any(item.is_unbounded for item in group.included)
 
 
-def match_group(group: ModelGroup, aircraft: Aircraft) -> SerialMatch:
+def match_group(group: ModelGroup, aircraft: AircraftSerial) -> SerialMatch:
     included = aircraft.compare_ranges(group.included)
     excluded = aircraft.compare_ranges(group.excluded)
     if not group.is_exhaustive and any(item.is_unbounded for item in group.included):
@@ -73,7 +73,7 @@ def match_group(group: ModelGroup, aircraft: Aircraft) -> SerialMatch:
     return "out_of_range" if is_certain else "unknown"
 
 
-def mentions_serial(group: ModelGroup, aircraft: Aircraft) -> bool:
+def mentions_serial(group: ModelGroup, aircraft: AircraftSerial) -> bool:
     """Return whether a number that was not read as an aircraft's serial could be this one."""
     if split_runs(aircraft.serial)[-1].lstrip("0") in group.model_keys:
         return True
@@ -84,7 +84,7 @@ def mentions_serial(group: ModelGroup, aircraft: Aircraft) -> bool:
     )
 
 
-def may_apply(group: ModelGroup, aircraft: Aircraft) -> bool:
+def may_apply(group: ModelGroup, aircraft: AircraftSerial) -> bool:
     """Return whether a group that does not name the aircraft's model could still cover it."""
     comparisons = set(aircraft.compare_ranges(group.included + group.excluded))
     if group.is_ambiguous or is_in_series(group, aircraft.model_keys):
@@ -125,7 +125,7 @@ def match_serial(
     if serial is None or not has_digit(serial):
         return "unknown"
 
-    aircraft = Aircraft(serial=serial.strip().upper(), model_keys=get_model_keys(model_names))
+    aircraft = AircraftSerial(serial=serial.strip().upper(), model_keys=get_model_keys(model_names))
     matches = {match_group(group, aircraft) for group in own_groups}
     if "in_range" in matches:
         return "in_range"
