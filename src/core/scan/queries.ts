@@ -1,6 +1,11 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
-import { scanImage, type ScanResult } from '../api/generated';
+import { getAircraft, scanImage, type AircraftDetail, type ScanResult } from '../api/generated';
 import { UPLOAD_TIMEOUT_MS } from '../images';
 import { useServices } from '../services';
 
@@ -16,4 +21,9 @@ export function useScanQuery(photoUri: string): UseQueryResult<ScanResult> {
     staleTime: 'static',
     gcTime: 0,
   });
+}
+
+/** A mutation, so that it fails at once while offline and reports nothing after unmounting. */
+export function useTailNumberLookup(): UseMutationResult<AircraftDetail, Error, string> {
+  return useMutation({ mutationFn: (tailNumber) => getAircraft(tailNumber) });
 }

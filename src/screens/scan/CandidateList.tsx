@@ -73,12 +73,14 @@ function CandidateRow({ candidate, isRegistryLoaded, onEdit }: CandidateRowProps
   const missingRecordText = isRegistryLoaded
     ? 'Not in the FAA registry'
     : 'Registration not checked';
+
+  function openAircraft(): void {
+    navigation.navigate('AircraftDetail', { aircraftId: tailNumber });
+  }
+
   return (
     <Row style={styles.row}>
-      <Touchable
-        onPress={() => navigation.navigate('AircraftDetail', { aircraftId: tailNumber })}
-        style={styles.link}
-      >
+      <Touchable onPress={registration ? openAircraft : onEdit} style={styles.link}>
         <Row gap="md" padding="md">
           {registration ? (
             <AircraftIcon configuration={registration.model.configuration} size={48} />

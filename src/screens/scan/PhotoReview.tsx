@@ -10,6 +10,8 @@ import { colorsByScheme, createStyles, spacing } from '@/ui/theme';
 import { ScanBackdrop } from './ScanBackdrop';
 import { ScanStatus } from './ScanStatus';
 
+const BLUR_RADIUS = 24;
+
 type PhotoReviewProps = {
   photoUri: string;
   onRetake: () => void;
@@ -25,7 +27,7 @@ export function PhotoReview({ photoUri, onRetake, onEdit }: PhotoReviewProps): R
         <Image
           aria-hidden
           source={photoUri}
-          blurRadius={24}
+          blurRadius={BLUR_RADIUS}
           cachePolicy="none"
           style={styles.letterbox}
         />
@@ -60,16 +62,9 @@ export function PhotoReview({ photoUri, onRetake, onEdit }: PhotoReviewProps): R
 }
 
 const useStyles = createStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colorsByScheme.dark.background },
-  // Extends below the panel's rounded corners.
-  letterbox: {
-    position: 'absolute',
-    top: 0,
-    right: 0,
-    left: 0,
-    bottom: -spacing.xl,
-    opacity: 0.45,
-  },
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: colorsByScheme.dark.background },
+  // Extends below the panel's rounded corners, and moves the blur's faded edges off the screen.
+  letterbox: { position: 'absolute', inset: -2 * BLUR_RADIUS },
   panel: {
     maxHeight: '66%',
     overflow: 'hidden',

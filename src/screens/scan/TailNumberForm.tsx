@@ -6,6 +6,8 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { parseTailNumber } from '@/core/aircraft/tailNumber';
+import { getProblem } from '@/core/api/problem';
+import { useTailNumberLookup } from '@/core/scan/queries';
 import { Button } from '@/ui/Button';
 import { FormField } from '@/ui/TextField';
 import { fonts } from '@/ui/typography';
@@ -19,21 +21,32 @@ const formSchema = z.object({
 
 type TailNumberFormProps = { initialText?: string; autoFocus?: boolean; onSubmit?: () => void };
 
-/** Opens Aircraft Detail for a typed tail number. */
+/** Opens Aircraft Detail for a typed tail number. A number that the registry lacks stays editable. */
 export function TailNumberForm({
   initialText = '',
   autoFocus,
   onSubmit,
 }: TailNumberFormProps): ReactNode {
   const navigation = useNavigation();
-  const { control, handleSubmit } = useForm({
+  const lookup = useTailNumberLookup();
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { tailNumber: initialText },
   });
-  const submitForm = handleSubmit(({ tailNumber }) => {
-    onSubmit?.();
-    navigation.navigate('AircraftDetail', { aircraftId: tailNumber });
-  });
+  const submitForm = handleSubmit(({ tailNumber }) =>
+    lookup.mutate(tailNumber, {
+      onSettled: (_aircraft, error) => {
+        const problem = error && getProblem(error);
+        if (problem?.kind === 'notFound') {
+          setError('tailNumber', { message: problem.message }, { shouldFocus: true });
+          return;
+        }
+        // After any other error, Aircraft Detail shows the cached lookup or offers a retry.
+        onSubmit?.();
+        navigation.navigate('AircraftDetail', { aircraftId: tailNumber });
+      },
+    }),
+  );
   return (
     <>
       <FormField
@@ -49,7 +62,13 @@ export function TailNumberForm({
         onSubmitEditing={() => submitForm()}
         style={styles.input}
       />
-      <Button variant="secondary" icon="magnify" label="Look up" onPress={submitForm} />
+      <Button
+        variant="secondary"
+        icon="magnify"
+        label="Look up"
+        isLoading={lookup.isPending}
+        onPress={submitForm}
+      />
     </>
   );
 }

@@ -3,10 +3,9 @@ import { useRef, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePinchGesture } from 'react-native-gesture-handler';
 
-import { OFFLINE_TITLE } from '@/components/QueryState';
+import { OfflineBanner } from '@/components/QueryState';
 import { useIsOnline } from '@/core/deviceState';
 import { clampZoom, convertPinchToZoomDelta } from '@/core/scan/zoom';
-import { Banner } from '@/ui/Banner';
 import { playSelectionHaptic } from '@/ui/haptics';
 import { IconButton } from '@/ui/IconButton';
 import { useContentPadding } from '@/ui/Screen';
@@ -67,14 +66,7 @@ export function Viewfinder({ photo, onManualEntry, onCameraError }: ViewfinderPr
         style={StyleSheet.absoluteFill}
       />
       <Column fill gap="lg" style={contentPadding}>
-        {!isOnline && (
-          <Banner
-            tone="neutral"
-            icon="cloud-off-outline"
-            title={OFFLINE_TITLE}
-            message="Reading a photo needs a connection."
-          />
-        )}
+        {!isOnline && <OfflineBanner message="Reading a photo needs a connection." />}
         <GestureDetector gesture={pinchGesture}>
           <View collapsable={false} style={styles.pinchArea}>
             <FramingGuide />
