@@ -12,14 +12,13 @@ UPSERT_REVISION = """
     ON CONFLICT (make_key, model_key) DO UPDATE
     SET revision = excluded.revision, family = coalesce(excluded.family, family);
 """
-CACHED_COLUMNS = (
-    "state, make_key, model_key, family, year, tail_number, price_usd, is_sample, published_at"
-)
-TRIGGERS = [
-    ("insert", "INSERT", ["NEW"]),
-    ("update", f"UPDATE OF {CACHED_COLUMNS}", ["OLD", "NEW"]),
-    ("delete", "DELETE", ["OLD"]),
+ROWS_BY_EVENT = {"insert": ["NEW"], "update": ["OLD", "NEW"], "delete": ["OLD"]}
+IS_PUBLIC = "{row}.state IN ('active', 'sold')"
+# Every column that comparables.py reads.
+COMPARED_COLUMNS = [
+    "state", "make_key", "model_key", "family", "tail_number", "year", "price_usd", "is_sample", "published_at",
 ]
+HAS_CHANGED = " OR ".join(f"OLD.{name} IS NOT NEW.{name}" for name in COMPARED_COLUMNS)
 
 
 def upgrade() -> None:
@@ -30,11 +29,17 @@ def upgrade() -> None:
         sa.Column("family", sa.String(), nullable=True, index=True),
         sa.Column("revision", sa.Integer(), nullable=False),
     )
-    for name, event, rows in TRIGGERS:
+    for event, rows in ROWS_BY_EVENT.items():
         statements = "".join(UPSERT_REVISION.format(row=row) for row in rows)
+        condition = " OR ".join(IS_PUBLIC.format(row=row) for row in rows)
+        if event == "update":
+            condition = f"({condition}) AND ({HAS_CHANGED})"
         op.execute(
-            f"CREATE TRIGGER market_revision_after_{name} AFTER {event} ON listings "
-            f"BEGIN {statements} END"
+            f"CREATE TRIGGER market_revision_after_{event} AFTER {event} ON listings "
+            f"WHEN {condition} BEGIN {statements} END"
         )
-    # Runs the update trigger for the existing listings.
-    op.execute("UPDATE listings SET state = state")
+    op.execute(
+        "INSERT INTO market_revisions (make_key, model_key, family, revision) "
+        "SELECT make_key, model_key, max(family), random() FROM listings "
+        "GROUP BY make_key, model_key"
+    )
