@@ -2,6 +2,7 @@
 
 import logging
 import sqlite3
+import sys
 from collections.abc import Iterator
 from contextlib import closing, contextmanager
 from pathlib import Path
@@ -25,6 +26,9 @@ logger = logging.getLogger(__name__)
 LOCK_FILE_NAME = "serve.lock"
 # Longer than a reverse proxy keeps an idle connection, so that it never reuses a closing one.
 KEEP_ALIVE_TIMEOUT_SECONDS = 180
+# The SQLite driver releases the GIL for each row, and then waits up to this long for a busy thread.
+# At Python's default of 5 ms, reading a few thousand rows under load takes seconds.
+GIL_SWITCH_INTERVAL_SECONDS = 0.0005
 
 
 @contextmanager
@@ -55,6 +59,7 @@ def preload_scanner() -> None:
 
 def serve_app(app: FastAPI, *, host: str, port: int) -> None:
     """The port opens once the indexes are built, so any reply to /health means ready."""
+    sys.setswitchinterval(GIL_SWITCH_INTERVAL_SECONDS)
     with maintain_indexes(app.state.session_factory):
         logger.info("Serving on %s port %d", host, port)
         uvicorn.run(

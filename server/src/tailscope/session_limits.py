@@ -12,7 +12,7 @@ from typing import cast
 from fastapi import Request
 
 # Reads are CPU-bound. More threads only compete for the GIL, also with the holder of the lock.
-MAX_READ_SESSION_COUNT = 4
+MAX_READ_SESSION_COUNT = 2
 # These requests also wait for the mail server, the scanner or the image encoder.
 MAX_WRITE_SESSION_COUNT = 24
 

@@ -53,8 +53,8 @@ def test_scenarios_call_every_operation_successfully(context):
     recorder = LatencyRecorder()
     context.client.event_hooks["response"].append(recorder.record_response)
 
-    for run_scenario in SCENARIOS:
-        run_scenario(context)
+    for scenario in SCENARIOS:
+        context.run_scenario(scenario)
 
     assert recorder.list_uncovered_operations() == []
 
@@ -73,7 +73,7 @@ def test_no_extreme_value_causes_a_server_error(app, context):
 
     context.client.event_hooks["response"].append(send_variants)
     with variant_client:
-        for run_scenario in SCENARIOS:
-            run_scenario(context)
+        for scenario in SCENARIOS:
+            context.run_scenario(scenario)
 
     assert failures == []

@@ -1,4 +1,5 @@
 from collections.abc import AsyncIterator
+from datetime import datetime
 from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
@@ -7,6 +8,7 @@ from fastapi import APIRouter, Depends, Query, UploadFile
 from fastapi.responses import FileResponse
 from limits import RateLimitItemPerHour
 from pydantic import StringConstraints
+from sqlalchemy.orm import Session
 
 from tailscope.accounts.dependencies import CurrentUser, OptionalUser
 from tailscope.dependencies import AppRateLimiter, AppSettings, CurrentTime, DatabaseSession
@@ -74,6 +76,12 @@ def get_own_listing(listing_id: ListingId, user: CurrentUser, session: DatabaseS
     return service.get_own_listing(session, listing_id, user)
 
 
+def commit_and_describe(session: Session, listing: Listing, *, now: datetime) -> ListingDetail:
+    """Release the write lock first, because the market estimate can read thousands of rows."""
+    session.commit()
+    return describe_listing(session, listing, listing.seller, now=now)
+
+
 async def acquire_upload_slot() -> AsyncIterator[None]:
     """FastAPI's max_concurrency limits how many requests are inside this dependency."""
     yield
@@ -119,7 +127,7 @@ def create_listing(
     """Create a draft. To publish it, upload a photo and then set its state to active."""
     rate_limiter.enforce_limit(CHANGES_PER_USER, str(user.id))
     listing = service.create_listing(session, user, body, now=now)
-    return describe_listing(session, listing, user, now=now)
+    return commit_and_describe(session, listing, now=now)
 
 
 @router.get("/listings/{listing_id}")
@@ -142,7 +150,7 @@ def update_listing(
     rate_limiter.enforce_limit(CHANGES_PER_USER, str(listing.seller_id))
     service.update_listing(session, settings, listing, body, now=now)
     publish_event(list_listing_participant_ids(session, listing), CHANGE_EVENT)
-    return describe_listing(session, listing, listing.seller, now=now)
+    return commit_and_describe(session, listing, now=now)
 
 
 @router.delete("/listings/{listing_id}", status_code=HTTPStatus.NO_CONTENT)

@@ -1,5 +1,6 @@
 """Selects comparables, and caches them until a listing of their model changes."""
 
+import json
 from collections.abc import Iterable, Sequence
 
 import numpy as np
@@ -68,23 +69,24 @@ def load_table(session: Session, model_keys: Iterable[ModelKey]) -> ComparableTa
         and_(Listing.make_key == make_key, Listing.model_key == model_key)
         for make_key, model_key in model_keys
     ]
-    rows = session.connection().execute(
-        select(
-            func.coalesce(Listing.tail_number, Listing.id),
-            Listing.id,
-            Listing.year,
-            Listing.price_usd,
-            Listing.state == "sold",
-            Listing.is_sample,
-        )
-        .where(
-            or_(False, *model_conditions),
-            Listing.state.in_(PUBLIC_STATES),
-            Listing.price_usd.between(MIN_PRICE_USD, MAX_PRICE_USD),
-        )
-        .order_by(Listing.published_at, Listing.id)
+    row_json = func.json_array(
+        func.coalesce(Listing.published_at, Listing.created_at),
+        Listing.id,
+        func.coalesce(Listing.tail_number, Listing.id),
+        Listing.id,
+        Listing.year,
+        Listing.price_usd,
+        Listing.state == "sold",
+        Listing.is_sample,
     )
-    return ComparableTable(rows)
+    # One JSON value, because the driver releases the GIL for each row, which is slow under load.
+    query = select(func.json_group_array(row_json)).where(
+        or_(False, *model_conditions),
+        Listing.state.in_(PUBLIC_STATES),
+        Listing.price_usd.between(MIN_PRICE_USD, MAX_PRICE_USD),
+    )
+    rows = sorted(json.loads(session.connection().scalars(query).one()))
+    return ComparableTable(fields for _published_at, _listing_id, *fields in rows)
 
 
 def get_table(session: Session, revisions: Revisions) -> ComparableTable:

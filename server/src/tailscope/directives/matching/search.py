@@ -1,9 +1,10 @@
 """Matching and suggestions for a make and a model that a user types."""
 
-from collections import Counter
+from collections import Counter, defaultdict
 
 from sqlalchemy.orm import Session
 
+from tailscope.datasets.cache import DatasetCache
 from tailscope.directives.matching.designators import parse_designator
 from tailscope.directives.matching.families import (
     ProductKind,
@@ -79,18 +80,28 @@ def find_directive_ids(session: Session, *, kind: DirectiveKind, make: str, mode
     return {directive.id for directive in find_product_directives(index, kind, make, model)}
 
 
+def rank_makes(session: Session) -> dict[DirectiveKind, list[tuple[str, ...]]]:
+    """Return the names of each kind's makes, most directives first."""
+    counts_by_kind: defaultdict[DirectiveKind, Counter[tuple[str, ...]]] = defaultdict(Counter)
+    for directive in get_index(session).directives:
+        counts_by_kind[directive.kind].update(
+            [family.names for family in directive.families if family.kind == directive.kind]
+            or [(make,) for make in directive.makes]
+        )
+    return {
+        kind: [names for names, _count in counts.most_common()]
+        for kind, counts in counts_by_kind.items()
+    }
+
+
+make_ranking_cache = DatasetCache("directives", rank_makes)
+
+
 def suggest_makes(session: Session, *, kind: DirectiveKind, text: str) -> list[str]:
     """Return the makes that match `text` by any of their names, most directives first."""
-    directive_counts: Counter[tuple[str, ...]] = Counter()
-    for directive in get_index(session).directives:
-        if directive.kind == kind:
-            directive_counts.update(
-                [family.names for family in directive.families if family.kind == kind]
-                or [(make,) for make in directive.makes]
-            )
     makes = [
         names[0]
-        for names, _count in directive_counts.most_common()
+        for names in make_ranking_cache.get_value(session).get(kind, [])
         if any(has_word_prefixes(name, text) for name in names)
     ]
     return sorted(makes, key=lambda make: not has_word_prefixes(make, text))[:MAX_SUGGESTION_COUNT]

@@ -1,6 +1,7 @@
 """The engines, propellers and equipment categories that a user can choose."""
 
 from collections.abc import Iterable
+from itertools import islice
 
 from sqlalchemy.orm import Session
 
@@ -44,13 +45,13 @@ def list_makes(model: ListedModel, kind: ProductKind, make: str) -> list[str]:
 def build_choices(
     models: Iterable[ListedModel], kind: ProductKind, make: str
 ) -> list[ProductChoice]:
-    choices = [
+    choices = (
         ProductChoice(make=model_make, model=model.name, is_listed=True)
         for model in models
         if model.kind == kind and not model.designator.is_series
         for model_make in list_makes(model, kind, make)
-    ]
-    return choices[:MAX_CHOICE_COUNT]
+    )
+    return list(islice(choices, MAX_CHOICE_COUNT))
 
 
 def search_products(session: Session, kind: ProductKind, text: str) -> list[ProductChoice]:

@@ -16,7 +16,15 @@ ROWS_BY_EVENT = {"insert": ["NEW"], "update": ["OLD", "NEW"], "delete": ["OLD"]}
 IS_PUBLIC = "{row}.state IN ('active', 'sold')"
 # Every column that comparables.py reads.
 COMPARED_COLUMNS = [
-    "state", "make_key", "model_key", "family", "tail_number", "year", "price_usd", "is_sample", "published_at",
+    "state",
+    "make_key",
+    "model_key",
+    "family",
+    "tail_number",
+    "year",
+    "price_usd",
+    "is_sample",
+    "published_at",
 ]
 HAS_CHANGED = " OR ".join(f"OLD.{name} IS NOT NEW.{name}" for name in COMPARED_COLUMNS)
 
