@@ -5,12 +5,11 @@ from threading import Event
 
 import pytest
 from fastapi.testclient import TestClient
-from typer.testing import CliRunner
 
 from tailscope import backup
 from tailscope.app import create_app
-from tailscope.cli import cli
 from tests.aircraft.factories import create_registration
+from tests.commands import run_command
 from tests.listings.factories import SellerClient
 
 
@@ -26,13 +25,10 @@ def backup_directory(tmp_path):
 
 @pytest.fixture
 def run_backup(data_directory, backup_directory):
-    def run_command(path=backup_directory, source=data_directory):
-        environment = {"TAILSCOPE_DATA_DIRECTORY": str(source)}
-        return CliRunner().invoke(
-            cli, ["create-backup", str(path)], env=environment, catch_exceptions=False
-        )
+    def run_backup_command(path=backup_directory, source=data_directory):
+        return run_command("create-backup", path, data_directory=source)
 
-    return run_command
+    return run_backup_command
 
 
 @pytest.fixture
@@ -94,7 +90,7 @@ def test_backup_under_writes_restores_with_its_photos(
 def test_listing_deleted_after_the_snapshot_is_left_out_with_its_photos(
     seller, run_backup, restore_backup, monkeypatch
 ):
-    kept_listing, deleted_listing = seller.publish_listing(), seller.publish_listing()
+    remaining_listing, deleted_listing = seller.publish_listing(), seller.publish_listing()
 
     def delete_before_copying(*arguments):
         monkeypatch.undo()
@@ -105,7 +101,7 @@ def test_listing_deleted_after_the_snapshot_is_left_out_with_its_photos(
 
     assert run_backup().exit_code == 0
     with restore_backup() as restored_client:
-        assert list(download_thumbnails(restored_client)) == [kept_listing["id"]]
+        assert list(download_thumbnails(restored_client)) == [remaining_listing["id"]]
 
 
 def test_backup_during_an_import_has_the_previous_data(session, run_backup, restore_backup):

@@ -1,13 +1,11 @@
 from sqlalchemy import text
-from typer.testing import CliRunner
 
-from tailscope.cli import cli
 from tailscope.database import REFERENCE_DATABASE_NAME, USER_DATABASE_NAME
+from tests.commands import run_command
 
 
 def run_migrate_command(data_directory):
-    environment = {"TAILSCOPE_DATA_DIRECTORY": str(data_directory)}
-    return CliRunner().invoke(cli, ["migrate"], env=environment, catch_exceptions=False)
+    return run_command("migrate", data_directory=data_directory)
 
 
 def test_migrate_creates_both_database_files(tmp_path):
@@ -20,14 +18,14 @@ def test_migrate_creates_both_database_files(tmp_path):
 
 
 def test_serve_refuses_to_start_without_a_secret_key():
-    result = CliRunner().invoke(cli, ["serve"])
+    result = run_command("serve")
 
     assert result.exit_code == 1
     assert "TAILSCOPE_SECRET_KEY" in result.stderr
 
 
 def test_settings_error_omits_the_secret():
-    result = CliRunner().invoke(cli, ["serve"], env={"TAILSCOPE_SECRET_KEY": "short-secret"})
+    result = run_command("serve", secret_key="short-secret")
 
     assert "at least 32" in result.stderr
     assert "short-secret" not in result.output

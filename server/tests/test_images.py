@@ -1,5 +1,4 @@
 from contextlib import suppress
-from io import BytesIO
 
 import pytest
 from hypothesis import given
@@ -7,12 +6,7 @@ from hypothesis import strategies as st
 from PIL import ExifTags, Image
 
 from tailscope.images import IMAGE_FORMATS, MAX_IMAGE_BYTES, InvalidImageError, decode_image
-
-
-def encode_image(size=(40, 20), image_format="JPEG", mode="RGB", **options):
-    buffer = BytesIO()
-    Image.new(mode, size).save(buffer, image_format, **options)
-    return buffer.getvalue()
+from tests.images import encode_blank_image
 
 
 def build_rotated_exif():
@@ -28,17 +22,20 @@ def build_rotated_exif():
     [("JPEG", "RGB"), ("JPEG", "CMYK"), ("PNG", "RGBA"), ("PNG", "P"), ("WEBP", "RGB")],
 )
 def test_supported_formats_decode_to_rgb(image_format, mode):
-    image = decode_image(encode_image(image_format=image_format, mode=mode), max_side_px=100)
+    image = decode_image(encode_blank_image(image_format=image_format, mode=mode), max_side_px=100)
 
     assert (image.mode, image.size) == ("RGB", (40, 20))
 
 
 def test_large_image_is_reduced_with_its_aspect_ratio():
-    assert decode_image(encode_image((400, 200)), max_side_px=100).size == (100, 50)
+    assert decode_image(encode_blank_image((400, 200)), max_side_px=100).size == (100, 50)
 
 
 def test_exif_orientation_is_applied():
-    assert decode_image(encode_image(exif=build_rotated_exif()), max_side_px=100).size == (20, 40)
+    assert decode_image(encode_blank_image(exif=build_rotated_exif()), max_side_px=100).size == (
+        20,
+        40,
+    )
 
 
 @pytest.mark.filterwarnings("ignore")
@@ -49,11 +46,11 @@ def test_exif_tag_of_the_wrong_type_is_ignored(field_type):
     type_offset = exif.index(make_tag) + len(make_tag)
     exif = exif[:type_offset] + field_type.to_bytes(2) + exif[type_offset + 2 :]
 
-    assert decode_image(encode_image(exif=exif), max_side_px=100).size == (20, 40)
+    assert decode_image(encode_blank_image(exif=exif), max_side_px=100).size == (20, 40)
 
 
 def test_byte_limit_is_inclusive():
-    data = encode_image().ljust(MAX_IMAGE_BYTES, b"\0")
+    data = encode_blank_image().ljust(MAX_IMAGE_BYTES, b"\0")
 
     assert decode_image(data, max_side_px=100).size == (40, 20)
     with pytest.raises(InvalidImageError, match="larger than 10 MB"):
@@ -63,12 +60,12 @@ def test_byte_limit_is_inclusive():
 @pytest.mark.parametrize("side_px", [7_300, 14_000])
 def test_image_above_the_pixel_limit_is_refused(side_px):
     with pytest.raises(InvalidImageError, match="larger than 52 megapixels"):
-        decode_image(encode_image((side_px, side_px), "PNG", "1"), max_side_px=100)
+        decode_image(encode_blank_image((side_px, side_px), "PNG", "1"), max_side_px=100)
 
 
 @pytest.mark.parametrize(
     "data",
-    [b"", b"<svg/>", encode_image(image_format="GIF"), encode_image((400, 200))[:-200]],
+    [b"", b"<svg/>", encode_blank_image(image_format="GIF"), encode_blank_image((400, 200))[:-200]],
     ids=["empty", "svg", "gif", "truncated"],
 )
 def test_unreadable_data_is_refused(data):
@@ -79,7 +76,7 @@ def test_unreadable_data_is_refused(data):
 @pytest.mark.filterwarnings("ignore")
 @given(st.sampled_from(IMAGE_FORMATS), st.dictionaries(st.integers(0, 700), st.integers(0, 255)))
 def test_corrupted_file_is_decoded_or_refused(image_format, bytes_by_offset):
-    data = bytearray(encode_image(image_format=image_format, exif=build_rotated_exif()))
+    data = bytearray(encode_blank_image(image_format=image_format, exif=build_rotated_exif()))
     for offset, value in bytes_by_offset.items():
         data[offset % len(data)] = value
 

@@ -1,10 +1,9 @@
 import socket
 
 import pytest
-from typer.testing import CliRunner
 
-from tailscope.cli import cli
 from tailscope.mail import Mail, MailError, SmtpMailer, list_smtp_errors
+from tests.commands import run_command
 
 MAIL = Mail(recipient="pilot@example.com", subject="Pat’s Cessna", text="<b>Señor</b> & co.\n")
 
@@ -61,13 +60,12 @@ def test_absent_and_complete_smtp_settings_are_consistent(settings, smtp_setting
 )
 def test_serve_refuses_inconsistent_smtp_settings(settings, variables, expected_message):
     smtp_variables = {"HOST": "127.0.0.1", "SENDER": "codes@example.com", **variables}
-    environment = {
-        "TAILSCOPE_DATA_DIRECTORY": str(settings.data_directory),
-        "TAILSCOPE_SECRET_KEY": settings.secret_key.get_secret_value(),
-        **{f"TAILSCOPE_SMTP_{name}": value for name, value in smtp_variables.items()},
-    }
-
-    result = CliRunner().invoke(cli, ["serve"], env=environment)
+    result = run_command(
+        "serve",
+        data_directory=settings.data_directory,
+        secret_key=settings.secret_key.get_secret_value(),
+        **{f"smtp_{name}": value for name, value in smtp_variables.items()},
+    )
 
     assert result.exit_code == 1
     assert expected_message in result.stderr

@@ -4,14 +4,13 @@ from datetime import timedelta
 
 import pytest
 from fastapi.testclient import TestClient
-from typer.testing import CliRunner
 
 from dev.app import DevelopmentSettings, create_development_app
 from tailscope.app import create_app
-from tailscope.cli import cli
 from tailscope.clock import get_system_time
 from tailscope.services import create_production_services
 from tests.accounts.factories import add_paid_route, build_receipt, extract_code
+from tests.commands import run_command
 
 EMAIL = "pilot@example.com"
 TEST_LOGIN = {"email": EMAIL, "displayName": "Test Pilot"}
@@ -31,10 +30,8 @@ def session_headers(client, smtp_inbox):
 
 
 def run_grant_command(data_directory, email, day_count):
-    return CliRunner().invoke(
-        cli,
-        ["grant-entitlement", email, "--days", str(day_count)],
-        env={"TAILSCOPE_DATA_DIRECTORY": str(data_directory)},
+    return run_command(
+        "grant-entitlement", email, "--days", day_count, data_directory=data_directory
     )
 
 

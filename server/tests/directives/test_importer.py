@@ -8,8 +8,9 @@ import pytest
 
 from dev.samples.directives import load_sample_directives
 from tailscope.datasets.models import Dataset
+from tests.commands import build_environment
 from tests.directives.factories import add_directive, build_document, write_pages
-from tests.directives.importing import build_environment, list_numbers, run_import
+from tests.directives.importing import build_import_settings, list_numbers, run_import
 
 NUMBERS = ["2020-01-01", "2020-01-02", "2020-01-03", "2020-01-04", "2020-01-05"]
 SECOND_PAGE_NAME = "ADFRAWD-00002.json"
@@ -134,10 +135,11 @@ def test_server_works_during_an_import_and_after_it_is_killed(
         "--directory",
         pages_directory,
     ]
+    environment = os.environ | build_environment(**build_import_settings(data_directory))
 
     # Opening the pipe blocks until the importer has written the first page and reads the second.
     with (
-        subprocess.Popen(command, env=os.environ | build_environment(data_directory)) as process,
+        subprocess.Popen(command, env=environment) as process,
         pipe_path.open("wb"),
     ):
         total_count = client.get("/directives").json()["totalCount"]

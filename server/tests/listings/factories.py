@@ -1,14 +1,12 @@
 from dataclasses import asdict
-from io import BytesIO
 from uuid import uuid4
-
-from PIL import Image
 
 from tailscope.listings.identity import identify_model
 from tailscope.listings.models import Listing, ListingPhoto
 from tailscope.listings.schemas import ListingCreate
 from tests.accounts.factories import create_user
 from tests.clock import FakeClock
+from tests.images import encode_blank_image
 
 SELLER_EMAIL = "seller@example.com"
 
@@ -47,12 +45,6 @@ def create_listing(session, seller_email=SELLER_EMAIL, **overrides):
     return listing
 
 
-def build_jpeg(size=(40, 20), **options):
-    buffer = BytesIO()
-    Image.new("RGB", size).save(buffer, "JPEG", **options)
-    return buffer.getvalue()
-
-
 class SellerClient:
     """Sends one signed-in user's requests."""
 
@@ -76,7 +68,7 @@ class SellerClient:
     def upload_photo(self, listing_id, data=None, photo_id=None):
         return self.client.put(
             f"/listings/{listing_id}/photos/{photo_id or uuid4()}",
-            files={"image": ("photo.jpg", data or build_jpeg(), "image/jpeg")},
+            files={"image": ("photo.jpg", data or encode_blank_image(), "image/jpeg")},
             headers=self.headers,
         )
 

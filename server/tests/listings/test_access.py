@@ -4,7 +4,8 @@ import pytest
 
 from tailscope.listings.models import Listing
 from tailscope.listings.routes import router
-from tests.listings.factories import SELLER_EMAIL, build_jpeg, build_listing_body, create_listing
+from tests.images import encode_blank_image
+from tests.listings.factories import SELLER_EMAIL, build_listing_body, create_listing
 
 LISTING_ID = "00000000-0000-4000-8000-000000000001"
 REPORT_ROUTE = ("POST", "/listings/{listing_id}/reports")
@@ -12,7 +13,7 @@ SELLER_REQUESTS = {
     ("POST", "/listings"): {"json": build_listing_body(id=LISTING_ID, priceUsd=1)},
     ("PATCH", "/listings/{listing_id}"): {"json": {"state": "draft", "photoIds": []}},
     ("DELETE", "/listings/{listing_id}"): {},
-    ("PUT", "/listings/{listing_id}/photos/{photo_id}"): {"files": {"image": build_jpeg()}},
+    ("PUT", "/listings/{listing_id}/photos/{photo_id}"): {"files": {"image": encode_blank_image()}},
 }
 
 

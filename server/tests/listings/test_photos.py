@@ -8,7 +8,8 @@ from PIL import ExifTags, Image
 from tailscope.images import MAX_IMAGE_BYTES
 from tailscope.listings import service
 from tailscope.listings.models import Listing
-from tests.listings.factories import SellerClient, build_jpeg
+from tests.images import encode_blank_image
+from tests.listings.factories import SellerClient
 
 
 def list_stored_photo_ids(data_directory):
@@ -22,7 +23,7 @@ def test_photo_is_served_upright_and_without_metadata(client, seller, link, expe
     exif = Image.Exif()
     exif[ExifTags.Base.Orientation] = 6
     exif.get_ifd(ExifTags.IFD.GPSInfo)[ExifTags.GPS.GPSMapDatum] = "private"
-    data = build_jpeg((3000, 1500), exif=exif, comment="private", xmp=b"private")
+    data = encode_blank_image((3000, 1500), exif=exif, comment="private", xmp=b"private")
     links = seller.upload_photo(seller.create_draft(), data).json()
 
     content = client.get(links[link], headers=seller.headers).content
@@ -38,7 +39,9 @@ def test_photo_is_served_upright_and_without_metadata(client, seller, link, expe
     [(MAX_IMAGE_BYTES, 200), (MAX_IMAGE_BYTES + 1, 422), (2 * MAX_IMAGE_BYTES, 413)],
 )
 def test_byte_limit(seller, byte_count, expected_status):
-    response = seller.upload_photo(seller.create_draft(), build_jpeg().ljust(byte_count, b"\0"))
+    response = seller.upload_photo(
+        seller.create_draft(), encode_blank_image().ljust(byte_count, b"\0")
+    )
 
     assert response.status_code == expected_status
 
@@ -86,12 +89,12 @@ def test_unknown_photo_is_not_found(client, seller):
 
 
 def test_deleting_a_listing_deletes_its_files(client, seller, data_directory):
-    deleted, kept = seller.publish_listing(), seller.publish_listing()
+    deleted_listing, remaining_listing = seller.publish_listing(), seller.publish_listing()
 
-    client.delete(f"/listings/{deleted['id']}", headers=seller.headers)
+    client.delete(f"/listings/{deleted_listing['id']}", headers=seller.headers)
 
-    assert seller.get_listing(deleted["id"])["code"] == "not_found"
-    assert list_stored_photo_ids(data_directory) == {kept["photos"][0]["id"]}
+    assert seller.get_listing(deleted_listing["id"])["code"] == "not_found"
+    assert list_stored_photo_ids(data_directory) == {remaining_listing["photos"][0]["id"]}
 
 
 def test_files_remain_until_the_deletion_is_committed(session, settings, seller, data_directory):
@@ -105,9 +108,11 @@ def test_files_remain_until_the_deletion_is_committed(session, settings, seller,
 
 def test_account_deletion_removes_its_listings_and_files(client, sign_in, seller, data_directory):
     seller.publish_listing()
-    kept = SellerClient(client, sign_in("other@example.com")).publish_listing()
+    remaining_listing = SellerClient(client, sign_in("other@example.com")).publish_listing()
 
     client.delete("/me", headers=seller.headers)
 
-    assert [item["id"] for item in client.get("/listings").json()["items"]] == [kept["id"]]
-    assert list_stored_photo_ids(data_directory) == {kept["photos"][0]["id"]}
+    assert [item["id"] for item in client.get("/listings").json()["items"]] == [
+        remaining_listing["id"]
+    ]
+    assert list_stored_photo_ids(data_directory) == {remaining_listing["photos"][0]["id"]}

@@ -1,7 +1,5 @@
 """Draws photographs with the font that is embedded in Pillow."""
 
-from io import BytesIO
-
 from PIL import Image, ImageDraw, ImageFont
 
 
@@ -14,9 +12,3 @@ def draw_aircraft(marking, *, size=(1200, 800), font_size=90):
     font = ImageFont.load_default(font_size)
     draw.text((width / 2, height / 2), marking, fill="navy", font=font, anchor="mm")
     return image
-
-
-def encode_image(image, image_format="JPEG", **options):
-    buffer = BytesIO()
-    image.save(buffer, image_format, **options)
-    return buffer.getvalue()

@@ -12,7 +12,8 @@ from tailscope.images import MAX_IMAGE_BODY_BYTES, MAX_IMAGE_BYTES
 from tailscope.scan.queue import ScanQueue
 from tailscope.scan.routes import SCANS_PER_CLIENT
 from tests.aircraft.factories import create_model, create_registration
-from tests.scan.factories import draw_aircraft, encode_image
+from tests.images import encode_image
+from tests.scan.factories import draw_aircraft
 
 
 def post_scan(client, image_data):

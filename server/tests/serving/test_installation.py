@@ -9,7 +9,8 @@ import pytest
 from benchmarks.harness import SERVER_DIRECTORY
 from tests.aircraft.archive_builder import build_files, write_archive
 from tests.directives.factories import build_document, write_pages
-from tests.scan.factories import draw_aircraft, encode_image
+from tests.images import encode_image
+from tests.scan.factories import draw_aircraft
 
 pytestmark = pytest.mark.installation
 

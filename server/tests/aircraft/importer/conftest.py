@@ -1,25 +1,19 @@
 import pytest
 from sqlalchemy import select
-from typer.testing import CliRunner
 
 from tailscope.aircraft.models import Registration
-from tailscope.cli import cli
 from tests.aircraft.archive_builder import write_archive
+from tests.commands import run_command
 
 
 @pytest.fixture
-def environment(data_directory):
-    return {
-        "TAILSCOPE_DATA_DIRECTORY": str(data_directory),
-        "TAILSCOPE_REGISTRY_MIN_ROW_COUNT": "1",
-    }
+def import_settings(data_directory):
+    return {"data_directory": data_directory, "registry_min_row_count": 1}
 
 
 @pytest.fixture
-def run_command(environment):
-    return lambda *arguments: CliRunner().invoke(
-        cli, ["import-registry", *map(str, arguments)], env=environment, catch_exceptions=False
-    )
+def run_import(import_settings):
+    return lambda *arguments: run_command("import-registry", *arguments, **import_settings)
 
 
 @pytest.fixture
@@ -28,8 +22,8 @@ def archive_path(tmp_path):
 
 
 @pytest.fixture
-def import_files(run_command, archive_path):
-    return lambda files: run_command("--archive", write_archive(archive_path, files))
+def import_files(run_import, archive_path):
+    return lambda files: run_import("--archive", write_archive(archive_path, files))
 
 
 @pytest.fixture

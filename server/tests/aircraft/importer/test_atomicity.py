@@ -13,6 +13,7 @@ from tailscope.aircraft.importer.archive import get_release_date, open_archive, 
 from tailscope.datasets.importing import DataImportError
 from tests.aircraft.archive_builder import build_files, write_archive
 from tests.aircraft.factories import create_registration
+from tests.commands import build_environment
 
 # Writes every row, and then waits inside the transaction until it is killed.
 PAUSED_IMPORT_SCRIPT = """
@@ -38,13 +39,13 @@ def previous_registration(session):
 
 
 @pytest.fixture
-def paused_import(archive_path, environment):
+def paused_import(archive_path, import_settings):
     # Enough rows to overflow SQLite's page cache, so that uncommitted pages reach the disk.
     rows = [{"N-NUMBER": str(number)} for number in range(20_000, 50_000)]
     write_archive(archive_path, build_files(current=rows))
     with subprocess.Popen(
         [sys.executable, "-c", PAUSED_IMPORT_SCRIPT, archive_path],
-        env=os.environ | environment,
+        env=os.environ | build_environment(**import_settings),
         stdin=subprocess.PIPE,
         stdout=subprocess.PIPE,
         text=True,
@@ -89,10 +90,10 @@ def test_missing_file_is_named(import_files):
     assert "does not contain DEREG.txt" in import_files(files).stderr
 
 
-def test_truncated_archive_keeps_the_previous_data(run_command, archive_path, list_tail_numbers):
+def test_truncated_archive_keeps_the_previous_data(run_import, archive_path, list_tail_numbers):
     archive_path.write_bytes(write_archive(archive_path, build_files()).read_bytes()[:-200])
 
-    result = run_command("--archive", archive_path)
+    result = run_import("--archive", archive_path)
 
     assert "ReleasableAircraft.zip is not a complete ZIP archive" in result.stderr
     assert list_tail_numbers() == ["N12345"]

@@ -1,5 +1,4 @@
-from http.server import BaseHTTPRequestHandler, HTTPServer
-from threading import Thread
+from http.server import BaseHTTPRequestHandler
 from typing import NamedTuple
 
 import pytest
@@ -7,6 +6,7 @@ import pytest
 from tailscope.aircraft.importer.download import download_archive
 from tests.aircraft.archive_builder import build_files, write_archive
 from tests.aircraft.factories import create_registration
+from tests.http_server import run_http_server
 
 
 class Reply(NamedTuple):
@@ -26,15 +26,13 @@ class RegistryHandler(BaseHTTPRequestHandler):
 
 
 @pytest.fixture(autouse=True)
-def mock_server(environment, monkeypatch):
+def mock_server(import_settings, monkeypatch):
     monkeypatch.setattr(download_archive.retry, "sleep", lambda _seconds: None)
-    with HTTPServer(("127.0.0.1", 0), RegistryHandler) as server:
+    monkeypatch.setenv("no_proxy", "127.0.0.1")
+    with run_http_server(RegistryHandler) as server:
         server.user_agents = []
-        environment["TAILSCOPE_REGISTRY_URL"] = f"http://127.0.0.1:{server.server_port}/archive.zip"
-        environment["no_proxy"] = "127.0.0.1"
-        Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
+        import_settings["registry_url"] = f"http://127.0.0.1:{server.server_port}/archive.zip"
         yield server
-        server.shutdown()
 
 
 @pytest.fixture
@@ -43,24 +41,24 @@ def archive_bytes(archive_path):
 
 
 def test_download_sends_the_configured_user_agent(
-    mock_server, environment, run_command, archive_bytes, list_tail_numbers
+    mock_server, import_settings, run_import, archive_bytes, list_tail_numbers
 ):
-    environment["TAILSCOPE_USER_AGENT"] = "Example/2.0 (test)"
+    import_settings["user_agent"] = "Example/2.0 (test)"
     mock_server.replies = [Reply(200, archive_bytes)]
 
-    run_command()
+    run_import()
 
     assert mock_server.user_agents == ["Example/2.0 (test)"]
     assert list_tail_numbers() == ["N734AB", "N900XY"]
 
 
 def test_unavailable_server_and_dropped_connection_are_retried(
-    mock_server, run_command, archive_bytes, list_tail_numbers
+    mock_server, run_import, archive_bytes, list_tail_numbers
 ):
     dropped_reply = Reply(200, archive_bytes[:100], missing_byte_count=900)
     mock_server.replies = [Reply(503), dropped_reply, Reply(200, archive_bytes)]
 
-    run_command()
+    run_import()
 
     assert list_tail_numbers() == ["N734AB", "N900XY"]
 
@@ -75,13 +73,13 @@ def test_unavailable_server_and_dropped_connection_are_retried(
     ],
 )
 def test_failed_download_is_named_and_keeps_the_previous_data(
-    mock_server, run_command, session, list_tail_numbers, reply, attempt_count, expected
+    mock_server, run_import, session, list_tail_numbers, reply, attempt_count, expected
 ):
     create_registration(session, "N12345")
     session.commit()
     mock_server.replies = [reply] * 10
 
-    result = run_command()
+    result = run_import()
 
     assert result.exit_code == 1
     assert expected in result.stderr

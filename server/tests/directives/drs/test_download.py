@@ -1,7 +1,6 @@
 import json
 from datetime import date, timedelta
-from http.server import BaseHTTPRequestHandler, HTTPServer
-from threading import Thread
+from http.server import BaseHTTPRequestHandler
 from urllib.parse import parse_qsl, urlsplit
 
 import pytest
@@ -12,6 +11,7 @@ from tailscope.directives.drs.download import fetch_page
 from tailscope.directives.models import Directive
 from tests.directives.factories import add_directive, build_document, build_page
 from tests.directives.importing import list_numbers, run_import
+from tests.http_server import run_http_server
 
 API_KEY = "test-api-key"
 
@@ -41,17 +41,18 @@ class MockDrsHandler(BaseHTTPRequestHandler):
 
 
 @pytest.fixture
-def drs(monkeypatch):
+def drs(monkeypatch, clock):
+    # With the system time, the start of a month would turn an incremental download into a full one.
+    monkeypatch.setattr("tailscope.clock.get_system_time", clock)
+    monkeypatch.setenv("no_proxy", "127.0.0.1")
     monkeypatch.setattr(fetch_page.retry, "wait", wait_none())
-    with HTTPServer(("127.0.0.1", 0), MockDrsHandler) as server:
+    with run_http_server(MockDrsHandler) as server:
         server.faults = []
         server.documents = {
             "ADFRAWD": [build_document(f"2020-01-0{sequence}") for sequence in (1, 2, 3)],
             "ADFREAD": [build_document("2020-01-51", document_type="ADFREAD")],
         }
-        Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
         yield server
-        server.shutdown()
 
 
 @pytest.fixture
