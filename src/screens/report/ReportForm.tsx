@@ -1,11 +1,11 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 
 import { DirectiveFooter } from '@/components/DirectiveFooter';
+import { useLeaveConfirmation } from '@/components/useLeaveConfirmation';
 import { useRequirePaidTier } from '@/core/accounts/hooks';
 import type { DirectiveReport } from '@/core/reports/schema';
-import { useServices } from '@/core/services';
 import { useReportWriter } from '@/db/reports';
 import { TextButton } from '@/ui/Button';
 import { playSuccessHaptic } from '@/ui/haptics';
@@ -13,6 +13,12 @@ import { BottomBar, ScrollScreen } from '@/ui/Screen';
 import { Column } from '@/ui/Stack';
 import { spacing } from '@/ui/theme';
 import { useHeaderRight } from '@/ui/useHeaderRight';
+
+const discardConfirmation = {
+  title: 'Discard your changes?',
+  message: 'They haven’t been saved to the report.',
+  confirmLabel: 'Discard',
+};
 
 type ReportFormProps<Values extends FieldValues, Output> = {
   reportId: string;
@@ -32,20 +38,12 @@ export function ReportForm<Values extends FieldValues, Output>({
   children,
 }: ReportFormProps<Values, Output>): ReactNode {
   const navigation = useNavigation();
-  const { dialogs } = useServices();
   const requirePaidTier = useRequirePaidTier();
   const { editReport, isWriting } = useReportWriter();
   const { isDirty } = useFormState({ control: form.control });
   const [isSaved, setIsSaved] = useState(false);
 
-  usePreventRemove(isDirty && !isSaved, async ({ data }) => {
-    const isConfirmed = await dialogs.confirmAction({
-      title: 'Discard your changes?',
-      message: 'They haven’t been saved to the report.',
-      confirmLabel: 'Discard',
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
-  });
+  useLeaveConfirmation(isDirty && !isSaved ? discardConfirmation : null);
   useEffect(() => {
     if (!isSaved) return;
     playSuccessHaptic();

@@ -6,6 +6,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 
 import { OfflineBanner } from '@/components/QueryState';
 import { RequestErrorBanner } from '@/components/RequestErrorBanner';
+import { useLeaveConfirmation } from '@/components/useLeaveConfirmation';
 import { useIsOnline } from '@/core/deviceState';
 import type { DraftValues, ValidListing } from '@/core/listings/form';
 import type { UploadProgress } from '@/core/listings/publishing';
@@ -20,9 +21,21 @@ import { Text } from '@/ui/Text';
 import { useDiscardDraft } from '../useDiscardDraft';
 import { ListingFields } from './ListingFields';
 import { PhotosField } from './PhotosField';
-import { useLeaveConfirmation } from './useLeaveConfirmation';
 import { useListingForm } from './useListingForm';
 import { usePhotoPicker } from './usePhotoPicker';
+
+const stopConfirmations = {
+  addingPhotos: {
+    title: 'Stop adding photos?',
+    message: 'Your draft keeps the photos that are already shown.',
+    confirmLabel: 'Stop',
+  },
+  publishing: {
+    title: 'Stop publishing?',
+    message: 'Your draft is saved, and you can publish it later.',
+    confirmLabel: 'Stop',
+  },
+};
 
 type ListingFormProps = { draftId: string; initialDraft: ListingDraft; submitLabel: string };
 
@@ -39,7 +52,8 @@ export function ListingForm({ draftId, initialDraft, submitLabel }: ListingFormP
   const isBusy = publication.isPending || photoPicker.isPending;
   const task = publication.isPending ? 'publishing' : 'addingPhotos';
 
-  useLeaveConfirmation(isBusy ? task : null, controller);
+  // A task that outlived its editor would change the draft while the next editor has it open.
+  useLeaveConfirmation(isBusy ? stopConfirmations[task] : null, () => controller.abort());
   // An effect, because leaving needs confirmation until the render after the publication.
   useEffect(() => {
     if (publication.isSuccess) navigation.dispatch(StackActions.popTo('MyListings'));
