@@ -7,7 +7,8 @@ import { RequestErrorBanner } from '@/components/RequestErrorBanner';
 import { formatDate, joinFacts } from '@/core/format';
 import { TextButton } from '@/ui/Button';
 import { CardList } from '@/ui/Card';
-import { ChoiceRow, ListRow } from '@/ui/ListRow';
+import { ActionRow, ListRow } from '@/ui/ListRow';
+import { RadioList } from '@/ui/RadioList';
 import { Section } from '@/ui/Section';
 import { Column, Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
@@ -31,13 +32,13 @@ const storeCommands: Record<string, (billing: FakeBilling) => void> = {
   'Use a new store account': (billing) => billing.updateStoreAccount(newStoreAccount),
 };
 
-const modesByTitle: Record<string, StoreMode> = {
-  'Purchases succeed': 'working',
-  'The user cancels': 'userCancels',
-  'Payment fails': 'paymentFails',
-  'Plans and purchases never finish': 'unresponsive',
-  'No plans, as in production': 'noPlans',
-  'The store is unreachable': 'unavailable',
+const modeLabels: Record<StoreMode, string> = {
+  working: 'Purchases succeed',
+  userCancels: 'The user cancels',
+  paymentFails: 'Payment fails',
+  unresponsive: 'Plans and purchases never finish',
+  noPlans: 'No plans, as in production',
+  unavailable: 'The store is unreachable',
 };
 
 function describeStoreAccount({
@@ -116,28 +117,16 @@ export function DeveloperMenu({
                 <CardList>
                   <ListRow title={describeStoreAccount(storeAccount)} titleVariant="body" />
                   {Object.entries(storeCommands).map(([title, command]) => (
-                    <ListRow
-                      key={title}
-                      title={title}
-                      titleColor="accent"
-                      hasChevron={false}
-                      onPress={() => runStoreCommand(command)}
-                    />
+                    <ActionRow key={title} label={title} onPress={() => runStoreCommand(command)} />
                   ))}
                 </CardList>
               </Section>
               <Section title="Store behavior">
-                <CardList>
-                  {Object.entries(modesByTitle).map(([title, mode]) => (
-                    <ChoiceRow
-                      key={mode}
-                      role="radio"
-                      title={title}
-                      isChecked={storeAccount.mode === mode}
-                      onPress={() => runStoreCommand(() => billing.updateStoreAccount({ mode }))}
-                    />
-                  ))}
-                </CardList>
+                <RadioList
+                  labels={modeLabels}
+                  value={storeAccount.mode}
+                  onChange={(mode) => runStoreCommand(() => billing.updateStoreAccount({ mode }))}
+                />
               </Section>
             </Column>
           </ScrollView>

@@ -3,8 +3,7 @@ import { useState, type ReactNode } from 'react';
 
 import { listingLimits } from '@/core/listings/limits';
 import { Button } from '@/ui/Button';
-import { CardList } from '@/ui/Card';
-import { ChoiceRow } from '@/ui/ListRow';
+import { RadioList } from '@/ui/RadioList';
 import { Sheet } from '@/ui/Sheet';
 import { TextField } from '@/ui/TextField';
 import { useShowToast } from '@/ui/Toast';
@@ -36,17 +35,11 @@ export function AbuseReportSheet<Reason extends string>({
   });
   return (
     <Sheet title={title} onClose={onClose}>
-      <CardList>
-        {(Object.keys(reasonLabels) as Reason[]).map((reason) => (
-          <ChoiceRow
-            key={reason}
-            role="radio"
-            title={reasonLabels[reason]}
-            isChecked={reason === selectedReason}
-            onPress={() => setSelectedReason(reason)}
-          />
-        ))}
-      </CardList>
+      <RadioList<Reason>
+        labels={reasonLabels}
+        value={selectedReason}
+        onChange={setSelectedReason}
+      />
       <TextField
         multiline
         label="Details (optional)"

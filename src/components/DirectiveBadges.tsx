@@ -20,6 +20,10 @@ export function DirectiveStatusBadge({ directive }: { directive: DirectiveSummar
   return <Badge label={describeStatus(directive)} tone={statusTones[directive.status]} />;
 }
 
+export function SerialMatchBadge({ serialMatch }: { serialMatch: SerialMatch }): ReactNode {
+  return <Badge {...serialBadges[serialMatch]} />;
+}
+
 type DirectiveBadgesProps = {
   directive: DirectiveSummary;
   serialMatch?: SerialMatch;
@@ -40,7 +44,7 @@ export function DirectiveBadges({
       {status === 'current' && supersededBy !== null && (
         <Badge label={`See also ${supersededBy}`} tone="warning" />
       )}
-      {serialMatch && <Badge {...serialBadges[serialMatch]} />}
+      {serialMatch && <SerialMatchBadge serialMatch={serialMatch} />}
       {isRecurring && <Badge label="Recurring" />}
       {children}
     </Row>

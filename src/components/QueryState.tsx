@@ -14,6 +14,19 @@ export function OfflineBanner({ message }: { message: string }): ReactNode {
   return <Banner tone="neutral" icon="cloud-off-outline" title={OFFLINE_TITLE} message={message} />;
 }
 
+type RetryBannerProps = { title: string; onRetry: () => void };
+
+export function RetryBanner({ title, onRetry }: RetryBannerProps): ReactNode {
+  return (
+    <Banner
+      tone="danger"
+      icon="alert-circle-outline"
+      title={title}
+      action={{ label: 'Retry', onPress: onRetry }}
+    />
+  );
+}
+
 /** Shown above cached data while the device is offline or the last request failed. */
 export function QueryBanner({ query }: { query: Query<unknown> }): ReactNode {
   const isOnline = useIsOnline();
@@ -21,14 +34,7 @@ export function QueryBanner({ query }: { query: Query<unknown> }): ReactNode {
     return <OfflineBanner message="Showing what was last loaded." />;
   }
   if (!query.error) return null;
-  return (
-    <Banner
-      tone="danger"
-      icon="alert-circle-outline"
-      title={getProblem(query.error).message}
-      action={{ label: 'Retry', onPress: query.refetch }}
-    />
-  );
+  return <RetryBanner title={getProblem(query.error).message} onRetry={query.refetch} />;
 }
 
 type QueryPlaceholderProps = { query: Query<unknown>; skeleton: ReactNode };

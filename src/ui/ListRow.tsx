@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
+import type { Action } from './action';
 import { playSelectionHaptic } from './haptics';
 import { Icon } from './Icon';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
-import { MIN_TOUCH_SIZE, spacing, type ColorRole } from './theme';
+import { MIN_TOUCH_SIZE, spacing, useColors, type ColorRole } from './theme';
 import { Touchable } from './Touchable';
 import type { TextVariant } from './typography';
 
@@ -65,6 +66,26 @@ export function ListRow({
       {hasChevron && <Icon name="chevron-right" color="muted" />}
     </Touchable>
   );
+}
+
+type ActionRowProps = Action & { isBusy?: boolean };
+
+/** A command that acts without opening a screen. */
+export function ActionRow({ label, onPress, isBusy = false }: ActionRowProps): ReactNode {
+  const { accent } = useColors();
+  return (
+    <ListRow
+      title={label}
+      titleColor="accent"
+      trailing={isBusy && <ActivityIndicator color={accent} />}
+      hasChevron={false}
+      onPress={onPress}
+    />
+  );
+}
+
+export function NoteRow({ text }: { text: string }): ReactNode {
+  return <ListRow title={text} titleVariant="caption" titleColor="textSecondary" />;
 }
 
 type ValueRowProps = { label: string; value: string; note?: string | null };

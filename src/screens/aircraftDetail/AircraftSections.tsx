@@ -21,7 +21,7 @@ import { listTableKinds, tableKindLabels } from '@/core/performance/table';
 import { Banner } from '@/ui/Banner';
 import { CardList } from '@/ui/Card';
 import { IconTile } from '@/ui/IconTile';
-import { ListRow } from '@/ui/ListRow';
+import { ListRow, NoteRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
 
 import { AircraftActions } from './AircraftActions';
@@ -94,11 +94,7 @@ export function AircraftSections({ aircraft }: { aircraft: AircraftDetail }): Re
             subtitle={describeDataset(dataset)}
           />
           {sources.length === 0 && (
-            <ListRow
-              title="Weights, speeds and dimensions aren’t in our catalog for this model."
-              titleVariant="caption"
-              titleColor="textSecondary"
-            />
+            <NoteRow text="Weights, speeds and dimensions aren’t in our catalog for this model." />
           )}
         </CardList>
       </Section>

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { CardList } from '@/ui/Card';
-import { ListRow } from '@/ui/ListRow';
+import { ActionRow } from '@/ui/ListRow';
 import { Column } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
 
@@ -27,10 +27,8 @@ export function TextCard({ text, previewLength = 900 }: TextCardProps): ReactNod
         ))}
       </Column>
       {isCollapsible && (
-        <ListRow
-          title={isExpanded ? 'Show less' : 'Show all'}
-          titleColor="accent"
-          hasChevron={false}
+        <ActionRow
+          label={isExpanded ? 'Show less' : 'Show all'}
           onPress={() => setIsExpanded(!isExpanded)}
         />
       )}

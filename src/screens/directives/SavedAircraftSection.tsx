@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { SavedAircraftRow } from '@/components/SavedAircraftRow';
 import { useSavedAircraftList } from '@/db/savedAircraft';
 import { CardList } from '@/ui/Card';
-import { ListRow } from '@/ui/ListRow';
+import { ActionRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
 
 const PREVIEW_ROW_COUNT = 3;
@@ -27,10 +27,8 @@ export function SavedAircraftSection(): ReactNode {
           />
         ))}
         {visibleRecords.length < records.length && (
-          <ListRow
-            title={`Show all ${records.length} aircraft`}
-            titleColor="accent"
-            hasChevron={false}
+          <ActionRow
+            label={`Show all ${records.length} aircraft`}
             onPress={() => setIsExpanded(true)}
           />
         )}

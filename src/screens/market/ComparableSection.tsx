@@ -9,7 +9,7 @@ import { describeTimes, formatPrice } from '@/core/listings/format';
 import { describeSubject } from '@/core/market/subject';
 import { Badge } from '@/ui/Badge';
 import { CardList } from '@/ui/Card';
-import { ListRow } from '@/ui/ListRow';
+import { NoteRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
 import { Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
@@ -32,11 +32,7 @@ export function ComparableSection({
           <ComparableRow key={listing.id} listing={listing} />
         ))}
         {totalCount > listings.length && (
-          <ListRow
-            title={`${formatNumber(totalCount - listings.length)} more not shown`}
-            titleVariant="caption"
-            titleColor="textSecondary"
-          />
+          <NoteRow text={`${formatNumber(totalCount - listings.length)} more not shown`} />
         )}
       </CardList>
     </Section>

@@ -15,7 +15,7 @@ import { Badge } from '@/ui/Badge';
 import { Card, CardList } from '@/ui/Card';
 import { Icon } from '@/ui/Icon';
 import { IconTile } from '@/ui/IconTile';
-import { ListRow } from '@/ui/ListRow';
+import { ListRow, NoteRow } from '@/ui/ListRow';
 import { Logo } from '@/ui/Logo';
 import { PullToRefresh } from '@/ui/PullToRefresh';
 import { ScrollScreen } from '@/ui/Screen';
@@ -100,11 +100,7 @@ function SubscriptionCard(): ReactNode {
         trailing={<Badge tone="success" label="Active" />}
       />
       {entitlement.source === 'store' && (
-        <ListRow
-          title="Change or cancel it in your app store account."
-          titleVariant="caption"
-          titleColor="textSecondary"
-        />
+        <NoteRow text="Change or cancel it in your app store account." />
       )}
     </CardList>
   );

@@ -10,7 +10,7 @@ import { formatClockPosition, formatDirection } from '@/core/traffic/heading';
 import type { TargetEstimate } from '@/core/traffic/tracking';
 import { Divider } from '@/ui/Card';
 import { IconButton } from '@/ui/IconButton';
-import { ListRow } from '@/ui/ListRow';
+import { ListRow, NoteRow } from '@/ui/ListRow';
 import { Column, Row } from '@/ui/Stack';
 import { Stat, StatRow } from '@/ui/Stat';
 import { Text } from '@/ui/Text';
@@ -26,7 +26,7 @@ function RegistryLink({
     const reason = isPrivate
       ? 'Identity withheld at the operator’s request.'
       : 'Not matched to a US registration.';
-    return <ListRow title={reason} titleVariant="caption" titleColor="textSecondary" />;
+    return <NoteRow text={reason} />;
   }
   return (
     <ListRow

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { DirectiveStatusBadge } from '@/components/DirectiveBadges';
+import { DirectiveStatusBadge, SerialMatchBadge } from '@/components/DirectiveBadges';
 import {
   describeCompliance,
   getItemState,
@@ -93,7 +93,7 @@ export const ReportItemRow = memo(function ReportItemRow({
           <Row wrap gap="xs" style={styles.badges}>
             {updateLabel !== undefined && <Badge tone="warning" label={updateLabel} />}
             {isHistorical && <DirectiveStatusBadge directive={directive} />}
-            {isOutOfRange && <Badge label="Outside serial range" />}
+            {isOutOfRange && <SerialMatchBadge serialMatch="out_of_range" />}
           </Row>
         )}
       </Touchable>

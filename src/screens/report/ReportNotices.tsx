@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { DatasetNotice } from '@/components/DatasetNotice';
-import { OFFLINE_TITLE } from '@/components/QueryState';
+import { OfflineBanner, RetryBanner } from '@/components/QueryState';
 import { useEntitlement, useRequirePaidTier } from '@/core/accounts/hooks';
 import { formatCount } from '@/core/format';
 import { needsTotalTime } from '@/core/reports/compliance';
@@ -25,21 +25,12 @@ function describeUpdates({ added, changed, equipmentChanges }: ReportUpdates): s
 export function CheckProblemBanner({ check }: { check: UpdateCheck }): ReactNode {
   switch (check.problem) {
     case 'offline':
-      return (
-        <Banner
-          tone="neutral"
-          icon="cloud-off-outline"
-          title={OFFLINE_TITLE}
-          message="This report will be checked when you reconnect."
-        />
-      );
+      return <OfflineBanner message="This report will be checked when you reconnect." />;
     case 'failed':
       return (
-        <Banner
-          tone="danger"
-          icon="alert-circle-outline"
+        <RetryBanner
           title="Couldn’t check for new or changed directives"
-          action={{ label: 'Retry', onPress: check.retryCheck }}
+          onRetry={check.retryCheck}
         />
       );
     case 'serial_changed':

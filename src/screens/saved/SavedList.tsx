@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { OFFLINE_TITLE } from '@/components/QueryState';
+import { OfflineBanner } from '@/components/QueryState';
 import { useIsOnline } from '@/core/deviceState';
 import { formatCount } from '@/core/format';
 import { useUpdateRecord } from '@/db/recordHooks';
@@ -35,14 +35,7 @@ function ListNotices({ unreadableCount }: { unreadableCount: number }): ReactNod
   if (isOnline && unreadableCount === 0) return null;
   return (
     <Column gap="sm" style={styles.notices}>
-      {!isOnline && (
-        <Banner
-          tone="neutral"
-          icon="cloud-off-outline"
-          title={OFFLINE_TITLE}
-          message="Everything saved here still opens."
-        />
-      )}
+      {!isOnline && <OfflineBanner message="Everything saved here still opens." />}
       {unreadableCount > 0 && (
         <Banner
           tone="warning"

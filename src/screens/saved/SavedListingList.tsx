@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListingRow } from '@/components/ListingRow';
 import { ListingStateBadge } from '@/components/ListingStateBadge';
+import { RetryBanner } from '@/components/QueryState';
 import { formatPrice } from '@/core/listings/format';
 import {
   savedListingStore,
@@ -12,7 +13,6 @@ import {
   type SavedListing,
 } from '@/db/savedListings';
 import { Badge } from '@/ui/Badge';
-import { Banner } from '@/ui/Banner';
 import { EmptyState } from '@/ui/EmptyState';
 import { spacing } from '@/ui/theme';
 
@@ -39,12 +39,7 @@ export function SavedListingList(): ReactNode {
     <>
       {refreshQuery.isError && (
         <View style={styles.notice}>
-          <Banner
-            tone="danger"
-            icon="alert-circle-outline"
-            title="Couldn’t check for price changes"
-            action={{ label: 'Retry', onPress: refreshQuery.refetch }}
-          />
+          <RetryBanner title="Couldn’t check for price changes" onRetry={refreshQuery.refetch} />
         </View>
       )}
       <SavedList

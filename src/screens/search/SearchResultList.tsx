@@ -14,14 +14,14 @@ import {
 import type { SearchResults } from '@/core/api/generated';
 import { CardListItem } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
-import { ListRow } from '@/ui/ListRow';
+import { ActionRow, NoteRow } from '@/ui/ListRow';
 import { useContentPadding } from '@/ui/Screen';
 import { SectionHeader } from '@/ui/Section';
 import { ListSkeleton } from '@/ui/Skeleton';
 import { Column } from '@/ui/Stack';
 import { spacing } from '@/ui/theme';
 
-import { ActionRow, ModelRow, RegistrationRow } from './rows';
+import { ModelRow, RegistrationRow } from './rows';
 import { SourceNote } from './SourceNote';
 
 /** The groups that "Show all" has expanded. A new query collapses them. */
@@ -84,9 +84,7 @@ export function SearchResultList({ queryText, onClear }: SearchResultListProps):
             onPress={() => expandGroup(item.group)}
           />
         )}
-        {item.type === 'truncation' && (
-          <ListRow title={item.label} titleVariant="caption" titleColor="textSecondary" />
-        )}
+        {item.type === 'truncation' && <NoteRow text={item.label} />}
       </CardListItem>
     );
   }

@@ -6,13 +6,14 @@ import { QueryState } from '@/components/QueryState';
 import { usePopularModelsQuery } from '@/core/aircraft/queries';
 import { useRecentLookups } from '@/db/recentLookups';
 import { CardList } from '@/ui/Card';
+import { ActionRow } from '@/ui/ListRow';
 import { PullToRefresh } from '@/ui/PullToRefresh';
 import { ScrollScreen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { ListSkeleton } from '@/ui/Skeleton';
 import { useShowToast } from '@/ui/Toast';
 
-import { ActionRow, AircraftRow, ModelRow } from './rows';
+import { AircraftRow, ModelRow } from './rows';
 import { ScanCard } from './ScanCard';
 import { SourceNote } from './SourceNote';
 

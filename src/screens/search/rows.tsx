@@ -1,16 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ComponentProps, ReactNode } from 'react';
-import { ActivityIndicator, Keyboard } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { AircraftIcon } from '@/components/AircraftIcon';
 import { RegistrationStatusBadge } from '@/components/RegistrationStatusBadge';
 import { describeModel, formatAircraftName, formatModelTitle } from '@/core/aircraft/format';
 import { splitMatches } from '@/core/aircraft/highlighting';
 import type { ModelSummary, RegistrationSummary } from '@/core/api/generated';
-import type { Action } from '@/ui/action';
 import { ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
-import { useColors } from '@/ui/theme';
 import type { TextVariant } from '@/ui/typography';
 
 type HighlightedTextProps = { text: string; queryText: string; variant: TextVariant };
@@ -69,21 +67,6 @@ export function RegistrationRow({ registration, queryText }: RegistrationRowProp
       titleVariant="identifier"
       subtitle={formatAircraftName(model, year)}
       trailing={<RegistrationStatusBadge status={status} />}
-    />
-  );
-}
-
-type ActionRowProps = Action & { isBusy?: boolean };
-
-export function ActionRow({ label, onPress, isBusy = false }: ActionRowProps): ReactNode {
-  const { accent } = useColors();
-  return (
-    <ListRow
-      title={label}
-      titleColor="accent"
-      trailing={isBusy && <ActivityIndicator color={accent} />}
-      hasChevron={false}
-      onPress={onPress}
     />
   );
 }

@@ -12,7 +12,7 @@ import {
 import { useListingFacetsQuery } from '@/core/listings/queries';
 import { CardList } from '@/ui/Card';
 import { EmptyState } from '@/ui/EmptyState';
-import { ListRow } from '@/ui/ListRow';
+import { ListRow, NoteRow } from '@/ui/ListRow';
 import { SearchField } from '@/ui/SearchField';
 import { Sheet } from '@/ui/Sheet';
 import { ListSkeleton } from '@/ui/Skeleton';
@@ -77,11 +77,7 @@ function FacetList({ facets, onApply }: FacetListProps): ReactNode {
         />
       ))}
       {facets.length > MAX_ROW_COUNT && (
-        <ListRow
-          title={`Search to find ${formatNumber(facets.length - MAX_ROW_COUNT)} more`}
-          titleVariant="caption"
-          titleColor="textSecondary"
-        />
+        <NoteRow text={`Search to find ${formatNumber(facets.length - MAX_ROW_COUNT)} more`} />
       )}
     </CardList>
   );
