@@ -8,10 +8,10 @@ import { ReportUpdatesScreen } from '@/screens/report/ReportUpdatesScreen';
 
 export const reportScreens = {
   Report: { screen: ReportScreen, linking: 'reports/:reportId', options: { title: 'Report' } },
-  ReportDetails: { screen: ReportDetailsScreen, options: { title: 'Report details' } },
+  ReportDetails: { screen: ReportDetailsScreen, options: { title: 'Report Details' } },
   ReportSection: { screen: ReportSectionScreen, options: { title: 'Section' } },
   ReportItem: { screen: ReportItemScreen, options: { title: 'Compliance' } },
-  ReportBulkEdit: { screen: ReportBulkEditScreen, options: { title: 'Mark several' } },
-  ReportUpdates: { screen: ReportUpdatesScreen, options: { title: 'Since saved' } },
-  AddToReport: { screen: AddToReportScreen, options: { title: 'Add to report' } },
+  ReportBulkEdit: { screen: ReportBulkEditScreen, options: { title: 'Mark Several' } },
+  ReportUpdates: { screen: ReportUpdatesScreen, options: { title: 'Since Saved' } },
+  AddToReport: { screen: AddToReportScreen, options: { title: 'Add to Report' } },
 };

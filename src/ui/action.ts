@@ -1,2 +1,2 @@
-/** A labelled command that a banner, an empty state or a toast offers. */
+/** A labeled command that a banner, an empty state or a toast offers. */
 export type Action = { label: string; onPress: () => void };

@@ -2,12 +2,11 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { DirectiveFooter } from '@/components/DirectiveFooter';
+import { LockedState } from '@/components/LockedState';
 import { QueryState } from '@/components/QueryState';
-import { useRequirePaidTier } from '@/core/accounts/hooks';
 import { getProblem } from '@/core/api/problem';
 import { useDirectiveQuery } from '@/core/directives/queries';
 import { AddToReportButton } from '@/screens/report/AddToReportButton';
-import { EmptyState } from '@/ui/EmptyState';
 import { PullToRefresh } from '@/ui/PullToRefresh';
 import { BottomBar, ScrollScreen } from '@/ui/Screen';
 import { Skeleton, SkeletonBlock } from '@/ui/Skeleton';
@@ -32,17 +31,14 @@ type DirectiveDetailScreenProps = StaticScreenProps<{ directiveId: string }>;
 
 export function DirectiveDetailScreen({ route }: DirectiveDetailScreenProps): ReactNode {
   const query = useDirectiveQuery(route.params.directiveId);
-  const requirePaidTier = useRequirePaidTier();
   const isLocked = !query.data && getProblem(query.error).code === 'paid_tier_required';
   return (
     <>
       <ScrollScreen refreshControl={<PullToRefresh onRefresh={query.refetch} />}>
         {isLocked ? (
-          <EmptyState
-            icon="lock-outline"
+          <LockedState
             title="This directive is part of Pro"
             message="Pro adds engine, propeller, appliance and historical directives."
-            action={{ label: 'See Pro plans', onPress: requirePaidTier }}
           />
         ) : (
           <QueryState query={query} skeleton={<DetailSkeleton />}>

@@ -148,7 +148,7 @@ test('acceptance check 12: Type Data leads to the Paywall after an unconverted t
   const services = createAccountServices({ purchase });
   const { user } = await renderApp({ path: 'aircraft/N12345/type-data', services });
 
-  await pressButton(user, 'See plans');
+  await pressButton(user, 'Unlock with Pro');
 
   expect(await screen.findByRole('button', { name: 'Subscribe' })).toBeVisible();
 });

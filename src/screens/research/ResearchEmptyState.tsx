@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { LockedState } from '@/components/LockedState';
 import { useOpenOfficialDocument } from '@/components/useOpenOfficialDocument';
-import { useRequirePaidTier } from '@/core/accounts/hooks';
 import type { AircraftDirectives } from '@/core/api/generated';
 import { describeLockedComponent, describeNoMatch } from '@/core/research/messages';
 import { isProductResearched, type Product } from '@/core/research/products';
@@ -20,7 +20,6 @@ export function ResearchEmptyState({
   product,
   onClearFilter,
 }: ResearchEmptyStateProps): ReactNode {
-  const requirePaidTier = useRequirePaidTier();
   const openOfficialDocument = useOpenOfficialDocument();
   const openDrsAction = {
     label: 'Search the FAA’s site',
@@ -29,13 +28,7 @@ export function ResearchEmptyState({
   const { state, isLocked, directiveCount } = directives[product];
   if (state === 'not_loaded') return <Button variant="secondary" {...openDrsAction} />;
   if (isLocked && product !== 'airframe') {
-    return (
-      <EmptyState
-        icon="lock-outline"
-        {...describeLockedComponent(directives, product)}
-        action={{ label: 'Unlock with Pro', onPress: requirePaidTier }}
-      />
-    );
+    return <LockedState {...describeLockedComponent(directives, product)} />;
   }
   if (directiveCount > 0) {
     return (

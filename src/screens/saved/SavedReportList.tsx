@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
-import { useEntitlement, useRequirePaidTier } from '@/core/accounts/hooks';
+import { LockedState } from '@/components/LockedState';
+import { useEntitlement } from '@/core/accounts/hooks';
 import { formatCount, formatDate, joinFacts } from '@/core/format';
 import { getToday } from '@/core/parseDate';
 import { countItemStates } from '@/core/reports/compliance';
@@ -23,10 +24,26 @@ function ReportStatus({ report }: { report: DirectiveReport }): ReactNode {
   return <Icon name="chevron-right" color="muted" />;
 }
 
-export function SavedReportList(): ReactNode {
+function NoReportsState(): ReactNode {
   const navigation = useNavigation();
   const { isPaid } = useEntitlement();
-  const requirePaidTier = useRequirePaidTier();
+  const message = 'Turn an aircraft’s directives into a compliance record to print and sign.';
+  if (!isPaid) return <LockedState title="Reports are part of Pro" message={message} />;
+  return (
+    <EmptyState
+      icon="clipboard-check-outline"
+      title="No reports yet"
+      message={message}
+      action={{
+        label: 'Find an aircraft',
+        onPress: () => navigation.navigate('Tabs', { screen: 'Search' }),
+      }}
+    />
+  );
+}
+
+export function SavedReportList(): ReactNode {
+  const navigation = useNavigation();
   return (
     <SavedList
       store={reportStore}
@@ -41,21 +58,7 @@ export function SavedReportList(): ReactNode {
         />
       )}
       onOpen={({ id }) => navigation.navigate('Report', { reportId: id })}
-      emptyState={
-        <EmptyState
-          icon={isPaid ? 'clipboard-check-outline' : 'lock-outline'}
-          title={isPaid ? 'No reports yet' : 'Reports are part of Pro'}
-          message="Turn an aircraft’s directives into a compliance record to print and sign."
-          action={
-            isPaid
-              ? {
-                  label: 'Find an aircraft',
-                  onPress: () => navigation.navigate('Tabs', { screen: 'Search' }),
-                }
-              : { label: 'See Pro plans', onPress: requirePaidTier }
-          }
-        />
-      }
+      emptyState={<NoReportsState />}
     />
   );
 }

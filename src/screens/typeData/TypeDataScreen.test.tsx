@@ -46,7 +46,7 @@ test('a later revision of the sheet has a warning', async () => {
 test('the locked screen of the free tier leads to the Paywall', async () => {
   const { user } = await renderApp({ path });
 
-  await user.press(await screen.findByRole('button', { name: 'See plans' }));
+  await user.press(await screen.findByRole('button', { name: 'Unlock with Pro' }));
 
   expect(await screen.findByRole('button', { name: 'Start 7-day free trial' })).toBeVisible();
 });

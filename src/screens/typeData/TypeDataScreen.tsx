@@ -1,10 +1,10 @@
-import { useNavigation, type StaticScreenProps } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { LockedState } from '@/components/LockedState';
 import { QueryState } from '@/components/QueryState';
 import { useEntitlement } from '@/core/accounts/hooks';
 import { useTypeDataQuery } from '@/core/catalog/queries';
-import { EmptyState } from '@/ui/EmptyState';
 import { PullToRefresh } from '@/ui/PullToRefresh';
 import { ScrollScreen } from '@/ui/Screen';
 import { ListSkeleton } from '@/ui/Skeleton';
@@ -23,15 +23,12 @@ function UnlockedTypeData({ aircraftId }: { aircraftId: string }): ReactNode {
 }
 
 export function TypeDataScreen({ route }: StaticScreenProps<{ aircraftId: string }>): ReactNode {
-  const navigation = useNavigation();
   const { isPaid } = useEntitlement();
   if (isPaid) return <UnlockedTypeData aircraftId={route.params.aircraftId} />;
   return (
-    <EmptyState
-      icon="lock-outline"
+    <LockedState
       title="Type Data is part of Pro"
       message="See engine limits, weights, fuel and the certification basis from the FAA’s data sheet."
-      action={{ label: 'See plans', onPress: () => navigation.navigate('Paywall') }}
     />
   );
 }

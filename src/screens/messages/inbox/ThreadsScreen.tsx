@@ -66,7 +66,7 @@ function EmptyInbox(): ReactNode {
       title="No messages yet"
       message="Contact a seller from a listing. Questions about your own listings arrive here too."
       action={{
-        label: 'Browse aircraft',
+        label: 'Browse Classifieds',
         onPress: () => navigation.navigate('Tabs', { screen: 'Classifieds' }, { pop: true }),
       }}
     />
