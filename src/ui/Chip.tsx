@@ -11,13 +11,26 @@ type ChipProps = {
   onPress: () => void;
   isSelected?: boolean;
   trailingIcon?: IconName;
+  /** Read by screen readers, which skip `trailingIcon`. */
+  hint?: string;
 };
 
-export function Chip({ label, onPress, isSelected = false, trailingIcon }: ChipProps): ReactNode {
+export function Chip({
+  label,
+  onPress,
+  isSelected = false,
+  trailingIcon,
+  hint,
+}: ChipProps): ReactNode {
   const styles = useStyles();
   const color = isSelected ? 'background' : 'text';
   return (
-    <Touchable aria-selected={isSelected} onPress={() => onPress()} style={styles.touchTarget}>
+    <Touchable
+      aria-selected={isSelected}
+      accessibilityHint={hint}
+      onPress={() => onPress()}
+      style={styles.touchTarget}
+    >
       <Row gap="xs" style={[styles.chip, isSelected && styles.selectedChip]}>
         <Text variant="captionStrong" color={color}>
           {label}

@@ -37,6 +37,7 @@ function DetailsForm({ report }: { report: DirectiveReport }): ReactNode {
         name="title"
         label="Title"
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('tailNumber')}
       />
       <Row gap="md" align="flex-start">
@@ -48,6 +49,7 @@ function DetailsForm({ report }: { report: DirectiveReport }): ReactNode {
           autoCapitalize="characters"
           autoCorrect={false}
           returnKeyType="next"
+          submitBehavior="submit"
           onSubmitEditing={() => form.setFocus('totalTimeHr')}
         />
         <FormField

@@ -9,12 +9,14 @@ import { ListSkeleton } from '@/ui/Skeleton';
 
 export function MissingRecord(): ReactNode {
   return (
-    <EmptyState
-      tone="neutral"
-      icon="file-hidden"
-      title="Not on this device"
-      message="It may have been deleted."
-    />
+    <ScrollScreen>
+      <EmptyState
+        tone="neutral"
+        icon="file-hidden"
+        title="Not on this device"
+        message="It may have been deleted."
+      />
+    </ScrollScreen>
   );
 }
 
@@ -26,13 +28,15 @@ export function ReportLoader({ reportId, children }: ReportLoaderProps): ReactNo
   if (report === null) return <MissingRecord />;
   if (isError) {
     return (
-      <EmptyState
-        tone="danger"
-        icon="file-alert-outline"
-        title="This report can’t be opened"
-        message="It’s still on this device. Updating Tailscope may fix this."
-        action={{ label: 'Retry', onPress: refetch }}
-      />
+      <ScrollScreen>
+        <EmptyState
+          tone="danger"
+          icon="file-alert-outline"
+          title="This report can’t be opened"
+          message="It’s still on this device. Updating Tailscope may fix this."
+          action={{ label: 'Retry', onPress: refetch }}
+        />
+      </ScrollScreen>
     );
   }
   return (

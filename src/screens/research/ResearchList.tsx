@@ -88,6 +88,7 @@ export function ResearchList({
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      automaticallyAdjustKeyboardInsets
       refreshControl={<PullToRefresh onRefresh={query.refetch} />}
       contentContainerStyle={styles.content}
       ListHeaderComponent={

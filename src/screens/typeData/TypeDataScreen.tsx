@@ -26,9 +26,11 @@ export function TypeDataScreen({ route }: StaticScreenProps<{ aircraftId: string
   const { isPaid } = useEntitlement();
   if (isPaid) return <UnlockedTypeData aircraftId={route.params.aircraftId} />;
   return (
-    <LockedState
-      title="Type Data is part of Pro"
-      message="See engine limits, weights, fuel and the certification basis from the FAA’s data sheet."
-    />
+    <ScrollScreen>
+      <LockedState
+        title="Type Data is part of Pro"
+        message="See engine limits, weights, fuel and the certification basis from the FAA’s data sheet."
+      />
+    </ScrollScreen>
   );
 }

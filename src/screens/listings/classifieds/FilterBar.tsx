@@ -45,6 +45,7 @@ export function FilterBar({ params, onChange }: FilterBarProps): ReactNode {
             label={params[name] || title}
             isSelected={Boolean(params[name])}
             trailingIcon={params[name] ? 'close' : 'chevron-down'}
+            hint={params[name] ? 'Removes this filter' : undefined}
             onPress={() => (params[name] ? onChange(clearedFilters) : setOpenFilter(title))}
           />
         ))}

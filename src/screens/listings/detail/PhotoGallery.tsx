@@ -40,7 +40,7 @@ export function PhotoGallery({
     >
       <StatusBar style="light" />
       {/* On Android a modal is outside the app's gesture root. */}
-      <GestureHandlerRootView style={styles.gallery}>
+      <GestureHandlerRootView onAccessibilityEscape={onClose} style={styles.gallery}>
         <PhotoPager
           ref={pagerRef}
           urls={urls}
