@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { openBrowserAsync } from 'expo-web-browser';
 
 import { mockServer } from '@test/mockServer';
 import { renderApp } from '@test/renderApp';
+
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 
 const path = 'aircraft/cessna-152/type-data';
 
@@ -13,6 +16,7 @@ const typeData = {
   revision: 50,
   revisionDate: '2017-07-21',
   laterRevision: null,
+  currentRevisionUrl: 'https://drs.example/3A19',
   certificationBasis: 'CAR 3.',
   engineLimits: [
     { engine: 'Lycoming O-235-L2C', rating: 'All operations', horsepower: 110, rpm: 2550 },
@@ -41,6 +45,17 @@ test('a later revision of the sheet has a warning', async () => {
   await renderApp({ path, tier: 'pro' });
 
   expect(await screen.findByText('Revision 51 is dated Mar 1, 2024.')).toBeVisible();
+});
+
+test('a browser that fails to open is reported', async () => {
+  openBrowserAsync.mockRejectedValue(new Error('No matching browser activity found'));
+  mockServer.onGet(`/${path}`).reply(200, typeData);
+  const { user } = await renderApp({ path, tier: 'pro' });
+
+  await user.press(await screen.findByRole('button', { name: 'Find the current revision' }));
+
+  expect(openBrowserAsync).toHaveBeenCalledWith('https://drs.example/3A19');
+  expect(await screen.findByText('Couldn’t open a browser on this device.')).toBeVisible();
 });
 
 test('the locked screen of the free tier leads to the Paywall', async () => {

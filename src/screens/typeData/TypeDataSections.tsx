@@ -1,7 +1,7 @@
-import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactNode } from 'react';
 
 import { FactCard, FactSection } from '@/components/FactSection';
+import { useOpenOfficialDocument } from '@/components/useOpenOfficialDocument';
 import { formatAircraftName } from '@/core/aircraft/format';
 import type { TypeData } from '@/core/api/generated';
 import { omitAbsentFacts } from '@/core/catalog/facts';
@@ -40,6 +40,7 @@ function ParagraphSection({
 }
 
 export function TypeDataSections({ typeData }: { typeData: TypeData }): ReactNode {
+  const openOfficialDocument = useOpenOfficialDocument();
   const { tcdsId, revision, revisionDate, laterRevision } = typeData;
   return (
     <>
@@ -60,7 +61,7 @@ export function TypeDataSections({ typeData }: { typeData: TypeData }): ReactNod
           icon="history"
           title="The FAA has revised this sheet"
           message={`Revision ${laterRevision.revision} is dated ${formatDate(laterRevision.revisionDate)}.`}
-          action={{ label: 'Open', onPress: () => openBrowserAsync(laterRevision.url) }}
+          action={{ label: 'Open', onPress: () => openOfficialDocument(laterRevision.url) }}
         />
       )}
       <FactSection
@@ -92,7 +93,7 @@ export function TypeDataSections({ typeData }: { typeData: TypeData }): ReactNod
         variant="secondary"
         icon="open-in-new"
         label="Find the current revision"
-        onPress={() => openBrowserAsync(typeData.currentRevisionUrl)}
+        onPress={() => openOfficialDocument(typeData.currentRevisionUrl)}
       />
       <Text variant="footnote" color="textSecondary" align="center">
         A summary of the FAA’s type certificate data sheet. Modifications can change these limits:
