@@ -1,4 +1,11 @@
-import { formatCount, formatDate, formatNumber, joinFacts } from './format';
+import { formatCount, formatDate, formatDecimal, formatNumber, joinFacts } from './format';
+
+test.each([
+  [2300, '2,300'],
+  [4312.65, '4,312.65'],
+])('formatDecimal(%d) is %s', (value, expected) => {
+  expect(formatDecimal(value)).toBe(expected);
+});
 
 test('formatNumber pads to fractionDigits', () => {
   expect(formatNumber(4305, 1)).toBe('4,305.0');

@@ -1,5 +1,13 @@
 import dayjs from 'dayjs';
 
+// Reused, because toLocaleString builds a formatter per call, which is too slow for the radar.
+const decimalFormatter = new Intl.NumberFormat('en-US');
+
+/** Formats `value` with thousands separators and the decimals that it has, up to three. */
+export function formatDecimal(value: number): string {
+  return decimalFormatter.format(value);
+}
+
 /** Formats `value` with thousands separators and exactly `fractionDigits` decimals. */
 export function formatNumber(value: number, fractionDigits = 0): string {
   return value.toLocaleString('en-US', {

@@ -1,3 +1,5 @@
+import { formatDecimal } from '../format';
+
 export type Fact = { label: string; value: string; note?: string | null };
 
 export type OptionalFact = Omit<Fact, 'value'> & { value: string | null | undefined };
@@ -8,7 +10,7 @@ export function omitAbsentFacts(facts: OptionalFact[]): Fact[] {
 
 /** "2,300 lb" or "48.5 gal", with the decimals that the source gives. */
 export function formatQuantity(value: number | null | undefined, unit: string): string | null {
-  return typeof value === 'number' ? `${value.toLocaleString('en-US')} ${unit}` : null;
+  return typeof value === 'number' ? `${formatDecimal(value)} ${unit}` : null;
 }
 
 const INCHES_PER_FOOT = 12;

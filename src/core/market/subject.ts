@@ -16,7 +16,3 @@ export type MarketSubjectParams = z.input<typeof marketSubjectSchema>;
 export function convertToSubjectParams({ make, model, year }: MarketSubject): MarketSubjectParams {
   return { make, model, year: year?.toString() ?? '' };
 }
-
-export function describeSubject({ make, model, year }: MarketSubject): string {
-  return [year, make, model].filter(Boolean).join(' ');
-}

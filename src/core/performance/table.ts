@@ -1,5 +1,5 @@
 import type { PerformanceTable, TableAxis, TableOutput } from '../api/generated';
-import { formatNumber } from '../format';
+import { formatDecimal, formatNumber } from '../format';
 
 export type AxisName = TableAxis['name'];
 
@@ -41,7 +41,7 @@ export function formatAxisValue(
   { name, unit }: Pick<TableAxis, 'name' | 'unit'>,
   value: number,
 ): string {
-  const text = value.toLocaleString('en-US').replace('-', '−');
+  const text = formatDecimal(value).replace('-', '−');
   if (name !== 'isa_deviation_c') return `${text} ${unit}`;
   if (value === 0) return 'Standard';
   return `ISA ${value > 0 ? '+' : ''}${text} ${unit}`;

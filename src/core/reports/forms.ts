@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { parseTailNumber } from '../aircraft/tailNumber';
-import { formatDate, formatNumber } from '../format';
+import { formatDate, formatDecimal, formatNumber } from '../format';
 import { getToday, parseDate } from '../parseDate';
 import { parseNumber } from '../parseNumber';
 import { hasNextDue, openRecord } from './compliance';
@@ -104,7 +104,7 @@ function clearHiddenFields(values: ComplianceFormValues): ComplianceFormValues {
 export const complianceFormSchema = z.transform(clearHiddenFields).pipe(complianceFieldsSchema);
 
 function formatHoursField(hours: number | null): string {
-  return hours?.toLocaleString('en-US') ?? '';
+  return hours === null ? '' : formatDecimal(hours);
 }
 
 export function getDetailsFormValues({

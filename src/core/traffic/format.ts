@@ -1,11 +1,10 @@
 import { formatAircraftName } from '@/core/aircraft/format';
 import type { TrafficTarget } from '@/core/api/generated';
 
+import { formatDecimal } from '../format';
 import type { TargetEstimate } from './tracking';
 
 const MIN_TREND_FPM = 200;
-// formatNumber builds a formatter per call, which is too slow for the labels of every update.
-const altitudeFormatter = new Intl.NumberFormat('en-US');
 
 function formatTrendSuffix({ verticalRateFpm }: TrafficTarget): string {
   if (verticalRateFpm === null || Math.abs(verticalRateFpm) < MIN_TREND_FPM) return '';
@@ -22,12 +21,12 @@ export function formatAltitudeLabel(target: TrafficTarget): string {
   if (target.altitudeFt === null) return target.onGround ? 'Ground' : '';
   // `|| 0` replaces negative zero, which would be formatted as "-0".
   const roundedAltitudeFt = Math.round(target.altitudeFt / 100) * 100 || 0;
-  return altitudeFormatter.format(roundedAltitudeFt) + formatTrendSuffix(target);
+  return formatDecimal(roundedAltitudeFt) + formatTrendSuffix(target);
 }
 
 export function describeAltitude(target: TrafficTarget): string | null {
   if (target.altitudeFt === null) return target.onGround ? 'On the ground' : null;
-  return `${altitudeFormatter.format(target.altitudeFt)} ft${formatTrendSuffix(target)}`;
+  return `${formatDecimal(target.altitudeFt)} ft${formatTrendSuffix(target)}`;
 }
 
 export function describeAircraftType({ registration, typeCode }: TrafficTarget): string | null {

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ListingStateBadge } from '@/components/ListingStateBadge';
+import { formatAircraftName } from '@/core/aircraft/format';
 import type { ComparableListing } from '@/core/api/generated';
 import { formatNumber } from '@/core/format';
 import { describeTimes, formatPrice } from '@/core/listings/format';
-import { describeSubject } from '@/core/market/subject';
 import { Badge } from '@/ui/Badge';
 import { CardList } from '@/ui/Card';
 import { NoteRow } from '@/ui/ListRow';
@@ -47,7 +47,7 @@ function ComparableRow({ listing }: { listing: ComparableListing }): ReactNode {
       style={styles.row}
     >
       <Row wrap justify="space-between" style={styles.line}>
-        <Text variant="bodyStrong">{describeSubject(listing)}</Text>
+        <Text variant="bodyStrong">{formatAircraftName(listing, listing.year)}</Text>
         <Text variant="bodyStrong">{formatPrice(listing.priceUsd)}</Text>
       </Row>
       <Row wrap justify="space-between" style={styles.line}>

@@ -2,10 +2,10 @@ import { useNavigation, type StaticScreenProps } from '@react-navigation/native'
 import { useState, type ReactNode } from 'react';
 
 import { QueryBanner, QueryPlaceholder } from '@/components/QueryState';
+import { formatAircraftName } from '@/core/aircraft/format';
 import { useMarketValueQuery } from '@/core/market/queries';
 import {
   convertToSubjectParams,
-  describeSubject,
   marketSubjectSchema,
   type MarketSubject,
   type MarketSubjectParams,
@@ -62,7 +62,7 @@ function SubjectValue({ subject, listingId, onChange }: SubjectValueProps): Reac
           <Row gap="md">
             <Column fill>
               <Text role="heading" variant="headline">
-                {describeSubject(resolvedSubject)}
+                {formatAircraftName(resolvedSubject, subject.year)}
               </Text>
             </Column>
             <TextButton label="Change" onPress={() => setIsEditing(true)} />

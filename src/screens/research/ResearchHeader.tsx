@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { DatasetNotice } from '@/components/DatasetNotice';
 import { QueryBanner, type Query } from '@/components/QueryState';
+import { formatAircraftName } from '@/core/aircraft/format';
 import type { AircraftDirectives } from '@/core/api/generated';
 import { describeDataset } from '@/core/datasets';
 import { joinFacts } from '@/core/format';
@@ -29,9 +30,9 @@ export function ResearchHeader({
   product,
   onChangeProduct,
 }: ResearchHeaderProps): ReactNode {
-  const { tailNumber, serialNumber, make, model } = directives.aircraft;
+  const { tailNumber, serialNumber } = directives.aircraft;
   const { width } = useWindowDimensions();
-  const modelName = `${make} ${model}`;
+  const modelName = formatAircraftName(directives.aircraft);
   return (
     <>
       <Column>
