@@ -1,11 +1,12 @@
 import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query';
 
+import { deduplicateById } from '../collections';
+
 /** An item that moves between two requests can be on two pages. It is kept once. */
 export function listUniqueItems<Item extends { id: string | number }>({
   pages,
 }: InfiniteData<{ items: Item[] }>): Item[] {
-  const items = pages.flatMap((page) => page.items);
-  return [...new Map(items.map((item) => [item.id, item])).values()];
+  return deduplicateById(pages.flatMap((page) => page.items));
 }
 
 export type Paging = Pick<

@@ -1,14 +1,15 @@
-import { addResearch } from './creation';
-import { invalidateSerialMatches } from './editing';
-import type { DirectiveReport, ReportSection } from './schema';
-import { addUnremovedItems, getSectionTitle, listItems, mapItems, mapSections } from './sections';
 import type {
   AircraftDirectives,
   DirectiveLookup,
   DirectiveLookupItem,
   DirectiveSummary,
 } from '../api/generated';
+import { deduplicateById } from '../collections';
 import { listProductItems, PRODUCTS } from '../research/products';
+import { addResearch } from './creation';
+import { invalidateSerialMatches } from './editing';
+import type { DirectiveReport, ReportSection } from './schema';
+import { addUnremovedItems, getSectionTitle, listItems, mapItems, mapSections } from './sections';
 
 /** The server's present data for a report. `research` is null unless the aircraft's list loaded. */
 export type CurrentData = { lookup: DirectiveLookup; research: AircraftDirectives | null };
@@ -26,10 +27,6 @@ export type ReportUpdates = {
 
 function indexLookup({ items }: DirectiveLookup): Map<string, DirectiveLookupItem> {
   return new Map(items.map((item) => [item.directive.id, item]));
-}
-
-function listUnique(directives: DirectiveSummary[]): DirectiveSummary[] {
-  return [...new Map(directives.map((directive) => [directive.id, directive])).values()];
 }
 
 export function listDirectiveIds(report: DirectiveReport): string[] {
@@ -108,8 +105,8 @@ export function findUpdates(report: DirectiveReport, current: CurrentData): Repo
     }
   }
   return {
-    changed: listUnique(changed),
-    added: listUnique(added),
+    changed: deduplicateById(changed),
+    added: deduplicateById(added),
     equipmentChanges,
     missingIds: listDirectiveIds(report).filter((id) => !currentById.has(id)),
   };

@@ -9,6 +9,7 @@ import { DirectiveRow } from '@/components/DirectiveRow';
 import { QueryPlaceholder, QueryState } from '@/components/QueryState';
 import { TabScreen } from '@/components/TabScreen';
 import type { DirectiveListItem } from '@/core/api/generated';
+import { listUniqueItems, loadNextPage } from '@/core/api/pages';
 import { describeDataset } from '@/core/datasets';
 import { useDirectiveSearchQuery, type DirectiveSearchQuery } from '@/core/directives/queries';
 import { hasSearchText } from '@/core/directives/search';
@@ -42,7 +43,7 @@ function NextPageState({ query }: { query: DirectiveSearchQuery }): ReactNode {
 export function DirectivesScreen(): ReactNode {
   const state = useDirectiveSearch();
   const query = useDirectiveSearchQuery(state.search);
-  const directives = query.data?.pages.flatMap((page) => page.items) ?? [];
+  const directives = query.data ? listUniqueItems(query.data) : [];
   const firstPage = query.data?.pages[0];
   const list = useRef<FlashListRef<DirectiveListItem>>(null);
   useScrollToTop(list);
@@ -73,9 +74,7 @@ export function DirectivesScreen(): ReactNode {
           </Column>
         }
         ListFooterComponent={<NextPageState query={query} />}
-        onEndReached={() => {
-          if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
-        }}
+        onEndReached={() => loadNextPage(query)}
         onEndReachedThreshold={2}
         // A new search must not keep a row of the previous one in view.
         maintainVisibleContentPosition={{ disabled: true }}

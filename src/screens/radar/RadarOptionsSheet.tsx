@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { toggleElement } from '@/core/collections';
 import { ALTITUDE_BANDS, altitudeBandLabels, type AltitudeBand } from '@/core/traffic/filters';
 import { useUpdateRadarSettings, type RadarSettings } from '@/db/radarSettings';
 import { Button } from '@/ui/Button';
@@ -26,11 +27,7 @@ export function RadarOptionsSheet({
   const updateSettings = useUpdateRadarSettings();
 
   function toggleBand(band: AltitudeBand): void {
-    updateSettings({
-      hiddenBands: hiddenBands.includes(band)
-        ? hiddenBands.filter((hiddenBand) => hiddenBand !== band)
-        : [...hiddenBands, band],
-    });
+    updateSettings({ hiddenBands: toggleElement(hiddenBands, band) });
   }
 
   async function centerOnDevice(): Promise<void> {

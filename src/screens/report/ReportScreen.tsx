@@ -3,6 +3,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 
 import { DirectiveFooter } from '@/components/DirectiveFooter';
 import { useEntitlement, useRequirePaidTier } from '@/core/accounts/hooks';
+import { toggleElement } from '@/core/collections';
 import type { ItemKeys } from '@/core/reports/editing';
 import type { DirectiveReport } from '@/core/reports/schema';
 import { playSelectionHaptic } from '@/ui/haptics';
@@ -18,10 +19,6 @@ import { SelectionActions } from './SelectionActions';
 import { useReportUpdates } from './useReportUpdates';
 
 const EMPTY_SELECTION: ItemKeys = new Set();
-
-function toggleKey(keys: ItemKeys, key: string): ItemKeys {
-  return new Set(keys.has(key) ? [...keys].filter((other) => other !== key) : [...keys, key]);
-}
 
 function ReportView({ report }: { report: DirectiveReport }): ReactNode {
   const { isPaid } = useEntitlement();
@@ -42,7 +39,7 @@ function ReportView({ report }: { report: DirectiveReport }): ReactNode {
     (itemKey: string) =>
       requirePaidTier(() => {
         playSelectionHaptic();
-        setSelectedKeys((keys) => toggleKey(keys, itemKey));
+        setSelectedKeys((keys) => new Set(toggleElement([...keys], itemKey)));
       }),
     [requirePaidTier],
   );

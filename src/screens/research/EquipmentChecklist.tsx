@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { QueryState } from '@/components/QueryState';
 import type { EquipmentCategory } from '@/core/api/generated';
+import { toggleElement } from '@/core/collections';
 import { formatCount } from '@/core/format';
 import type { Equipment } from '@/core/research/equipment';
 import { useEquipmentCategoriesQuery } from '@/core/research/queries';
@@ -29,9 +30,7 @@ export function EquipmentChecklist({
   const [checkedIds, setCheckedIds] = useState(equipment.categoryIds);
 
   function toggleCategory(categoryId: string): void {
-    const categoryIds = checkedIds.includes(categoryId)
-      ? checkedIds.filter((id) => id !== categoryId)
-      : [...checkedIds, categoryId];
+    const categoryIds = toggleElement(checkedIds, categoryId);
     setCheckedIds(categoryIds);
     onChange({ categoryIds });
   }
