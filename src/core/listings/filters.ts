@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
-import { allowBlank, createPriceSchema, yearSchema, type TextSchema } from './form';
-import { formatPrice } from './format';
 import type { ListingFacet, ListListingsParams } from '../api/generated';
+import { allowBlank, type TextSchema } from '../fieldSchemas';
+import { createPriceSchema, yearSchema } from './form';
+import { formatPrice } from './format';
 
 export type ListingSort = NonNullable<ListListingsParams['sort']>;
 

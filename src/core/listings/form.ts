@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { parseTailNumber } from '../aircraft/tailNumber';
 import type { ListingDetail } from '../api/generated';
+import { allowBlank, createParsedSchema, createTextSchema, type TextSchema } from '../fieldSchemas';
 import { formatNumber } from '../format';
 import { parseNumber } from '../parseNumber';
 import { formatListingHours, formatPrice } from './format';
@@ -61,15 +62,6 @@ export function convertToDraftValues(listing: ListingDetail): DraftValues {
   };
 }
 
-export type TextSchema<Value> = z.ZodType<Value, string>;
-
-export function allowBlank<Value>(schema: TextSchema<Value>): TextSchema<Value | null> {
-  return z
-    .string()
-    .transform((text) => text.trim() || null)
-    .pipe(schema.nullable());
-}
-
 function createNumberSchema(
   isValid: (value: number) => boolean,
   getMessage: () => string,
@@ -79,11 +71,7 @@ function createNumberSchema(
 }
 
 function createLineSchema(blankMessage: string): TextSchema<string> {
-  return z
-    .string()
-    .trim()
-    .min(1, blankMessage)
-    .max(limits.maxLineLength, `Use at most ${limits.maxLineLength} characters`);
+  return createTextSchema(limits.maxLineLength).min(1, blankMessage);
 }
 
 function getMaxYear(): number {
@@ -117,10 +105,10 @@ function hasDescriptionLength(text: string): boolean {
 export const listingFormSchema = draftValuesSchema.extend({
   photos: z.array(draftPhotoSchema).min(1, 'Add at least one photo'),
   tailNumber: allowBlank(
-    z
-      .string()
-      .transform(parseTailNumber)
-      .pipe(z.string('Enter a US tail number, such as N12345, or leave this empty')),
+    createParsedSchema(
+      parseTailNumber,
+      'Enter a US tail number, such as N12345, or leave this empty',
+    ),
   ),
   make: createLineSchema('Enter the make'),
   model: createLineSchema('Enter the model'),

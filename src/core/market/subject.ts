@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { allowBlank, listingFormSchema, yearSchema } from '../listings/form';
+import { allowBlank } from '../fieldSchemas';
+import { listingFormSchema, yearSchema } from '../listings/form';
 
 /** Parses both the form and the route parameters. A blank year selects all years. */
 export const marketSubjectSchema = z.object({

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { parseTailNumber } from '../aircraft/tailNumber';
+import { allowBlank, createParsedSchema, createTextSchema } from '../fieldSchemas';
 import { formatDate, formatDecimal, formatNumber } from '../format';
 import { getToday, parseDate } from '../parseDate';
 import { parseNumber } from '../parseNumber';
@@ -12,39 +13,21 @@ const MAX_NAME_LENGTH = 120;
 const MAX_ENTRY_LENGTH = 1000;
 const MAX_NOTES_LENGTH = 20_000;
 
-function createTextSchema(maxLength: number): z.ZodString {
-  return z
-    .string()
-    .trim()
-    .max(maxLength, `Use at most ${formatNumber(maxLength)} characters`);
-}
-
-/** A field that is null when blank, and otherwise holds the result of `parseValue`. */
-function createOptionalSchema<Value>(
-  parseValue: (text: string) => Value | null,
-  message: string,
-): z.ZodType<Value | null, string> {
-  return z
-    .string()
-    .trim()
-    .refine((text) => text === '' || parseValue(text) !== null, message)
-    .transform((text) => (text === '' ? null : parseValue(text)));
-}
-
 function parseHours(text: string): number | null {
   const hours = parseNumber(text.replace(/h(ours|rs?)?\.?$/i, ''));
   return hours !== null && hours >= 0 && hours <= MAX_TIME_HR ? hours : null;
 }
 
-const hoursSchema = createOptionalSchema(
-  parseHours,
-  `Enter hours up to ${formatNumber(MAX_TIME_HR)}, such as 4,312.6`,
+const hoursSchema = allowBlank(
+  createParsedSchema(parseHours, `Enter hours up to ${formatNumber(MAX_TIME_HR)}, such as 4,312.6`),
 );
-const dateSchema = createOptionalSchema(parseDate, 'Enter a date as month/day/year');
+const dateSchema = allowBlank(createParsedSchema(parseDate, 'Enter a date as month/day/year'));
 
 export const detailsFormSchema = z.object({
   title: createTextSchema(MAX_NAME_LENGTH).min(1, 'Enter a title'),
-  tailNumber: createOptionalSchema(parseTailNumber, 'Enter a US tail number, such as N172AB'),
+  tailNumber: allowBlank(
+    createParsedSchema(parseTailNumber, 'Enter a US tail number, such as N172AB'),
+  ),
   totalTimeHr: hoursSchema,
   notes: createTextSchema(MAX_NOTES_LENGTH),
   isRenumbered: z.boolean(),
