@@ -8,7 +8,7 @@ const onboardingRecord = {
 };
 
 /** The storage of a device that has completed onboarding. */
-export const onboardedState = {
+const onboardedState = {
   cookies: [],
   origins: [
     {

@@ -42,7 +42,7 @@ export function addLookup(lookups: RecentLookup[], aircraft: AircraftDetail): Re
 }
 
 /** Moves `aircraft` to the top of the recent lookups once it has loaded. */
-export function useRecordLookup(aircraft: AircraftDetail | undefined): void {
+export function useStoreRecentLookup(aircraft: AircraftDetail | undefined): void {
   const { mutate } = useUpdateRecord(recentLookupStore);
   useEffect(() => {
     if (!aircraft) return;

@@ -25,7 +25,7 @@ export function useSavedAircraftList(): SortedRecords<SavedAircraft> {
 }
 
 /** Records the first list that loads for a saved aircraft. Later additions to it count as new. */
-export function useRecordBaseline(directives: AircraftDirectives | undefined): void {
+export function useStoreBaseline(directives: AircraftDirectives | undefined): void {
   const isSaved = Boolean(useRecord(savedAircraftStore, directives?.aircraft.id ?? '').data);
   const { mutate } = useUpdateRecord(savedAircraftStore);
   useEffect(() => {

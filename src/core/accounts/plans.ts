@@ -3,13 +3,16 @@ import type { Plan } from '../services/billing';
 const MONTHS_PER_YEAR = 12;
 const periodNames = { monthly: 'month', yearly: 'year' };
 
-export function formatPrice({ price, currencyCode }: Pick<Plan, 'price' | 'currencyCode'>): string {
+export function formatPlanPrice({
+  price,
+  currencyCode,
+}: Pick<Plan, 'price' | 'currencyCode'>): string {
   return price.toLocaleString('en-US', { style: 'currency', currency: currencyCode });
 }
 
 export function describePlan(plan: Plan): { title: string; subtitle: string } {
   if (plan.id === 'monthly') return { title: 'Monthly', subtitle: 'Cancel any time' };
-  const monthlyPrice = formatPrice({ ...plan, price: plan.price / MONTHS_PER_YEAR });
+  const monthlyPrice = formatPlanPrice({ ...plan, price: plan.price / MONTHS_PER_YEAR });
   return { title: 'Yearly', subtitle: `${monthlyPrice} a month` };
 }
 
@@ -22,7 +25,7 @@ export function getSavingPercent(plan: Plan, plans: Plan[]): number | null {
 }
 
 export function describeOffer(plan: Plan): { actionLabel: string; renewalTerms: string } {
-  const rate = `${formatPrice(plan)} a ${periodNames[plan.id]}`;
+  const rate = `${formatPlanPrice(plan)} a ${periodNames[plan.id]}`;
   const renewal = 'Renews until canceled.';
   return plan.trialDays === null
     ? { actionLabel: 'Subscribe', renewalTerms: `${rate}. ${renewal}` }

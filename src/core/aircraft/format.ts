@@ -138,7 +138,7 @@ export function formatModelYears({
 }
 
 /** Uses no-break spaces, so that a figure and its unit stay on one line. */
-function joinWords(text: string): string {
+function preventLineBreaks(text: string): string {
   return text.replace(/ /g, '\u00a0');
 }
 
@@ -147,8 +147,8 @@ export function describeModel(model: ModelSummary): string {
   const { horsepower, seatCount, registrationCount } = model;
   return joinFacts(
     formatModelYears(model),
-    horsepower !== null && joinWords(`${formatNumber(horsepower)} hp`),
-    seatCount !== null && joinWords(formatCount(seatCount, 'seat')),
-    horsepower === null && joinWords(`${formatNumber(registrationCount)} registered`),
+    horsepower !== null && preventLineBreaks(`${formatNumber(horsepower)} hp`),
+    seatCount !== null && preventLineBreaks(formatCount(seatCount, 'seat')),
+    horsepower === null && preventLineBreaks(`${formatNumber(registrationCount)} registered`),
   );
 }

@@ -2,7 +2,7 @@ import { create as createAxios, type AxiosRequestConfig } from 'axios';
 
 import { getProblem } from './problem';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 export const apiClient = createAxios({
   timeout: REQUEST_TIMEOUT_MS,

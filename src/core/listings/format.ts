@@ -3,7 +3,7 @@ import { formatCount, formatNumber, joinFacts } from '../format';
 
 export type ListingAbuseReason = ListingAbuseReportCreate['reason'];
 
-export const abuseReasonLabels: Record<ListingAbuseReason, string> = {
+export const listingAbuseReasonLabels: Record<ListingAbuseReason, string> = {
   scam: 'Scam or fraud',
   inaccurate: 'Wrong or misleading details',
   unavailable: 'No longer for sale',
@@ -46,7 +46,9 @@ export function describeModeration({
   moderation,
 }: ListingDetail): { title: string; message: string } | null {
   if (!moderation) return null;
-  const reasons = moderation.reasons.map((reason) => abuseReasonLabels[reason].toLowerCase());
+  const reasons = moderation.reasons.map((reason) =>
+    listingAbuseReasonLabels[reason].toLowerCase(),
+  );
   const consequence = 'Buyers can’t see it, and it can’t be edited or republished.';
   return {
     title: state === 'hidden' ? 'Hidden until a moderator reviews it' : 'Removed by a moderator',

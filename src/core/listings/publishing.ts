@@ -66,8 +66,8 @@ export async function uploadListing(
   }
 
   // Omits photos that were deleted from another device after this draft was started.
-  const keptIds = photoIds.filter((photoId) => uploadedIds.has(photoId));
-  return updateListing(id, { ...fields, photoIds: keptIds }, { signal });
+  const remainingIds = photoIds.filter((photoId) => uploadedIds.has(photoId));
+  return updateListing(id, { ...fields, photoIds: remainingIds }, { signal });
 }
 
 /** Publishes an uploaded listing if it is a draft. Resolves to the outcome, as text for the user. */

@@ -5,11 +5,11 @@ import type {
   DirectiveSummary,
 } from '../api/generated';
 import { deduplicateById } from '../collections';
-import { listProductItems, PRODUCTS } from '../research/products';
 import { addResearch } from './creation';
 import { invalidateSerialMatches } from './editing';
 import type { DirectiveReport, ReportSection } from './schema';
 import { addUnremovedItems, getSectionTitle, listItems, mapItems, mapSections } from './sections';
+import { listProductItems, PRODUCTS } from '../research/products';
 
 /** The server's present data for a report. `research` is null unless the aircraft's list loaded. */
 export type CurrentData = { lookup: DirectiveLookup; research: AircraftDirectives | null };
@@ -34,10 +34,7 @@ export function listDirectiveIds(report: DirectiveReport): string[] {
 }
 
 /** Copies the applicability text into each snapshot that is unchanged, for use offline. */
-export function addApplicability(
-  report: DirectiveReport,
-  lookup: DirectiveLookup,
-): DirectiveReport {
+function addApplicability(report: DirectiveReport, lookup: DirectiveLookup): DirectiveReport {
   const currentById = indexLookup(lookup);
   return mapItems(report, (item) => {
     const current = currentById.get(item.directive.id);

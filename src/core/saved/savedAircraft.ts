@@ -78,7 +78,7 @@ export function listNewDirectiveIds(
     .map(({ id }) => id);
 }
 
-function removePunctuation(text: string): string {
+function extractAlphanumerics(text: string): string {
   return text.toLowerCase().replace(/[^a-z\d]/g, '');
 }
 
@@ -87,10 +87,10 @@ export function searchSavedAircraft(
   savedAircraft: SavedAircraft[],
   queryText: string,
 ): SavedAircraft[] {
-  const words = queryText.split(/\s+/).map(removePunctuation);
+  const words = queryText.split(/\s+/).map(extractAlphanumerics);
   const typedTailNumber = parseTailNumber(queryText);
   return savedAircraft.filter(({ tailNumber, name, marketingName }) => {
-    const text = removePunctuation([tailNumber, name, marketingName].join(' '));
+    const text = extractAlphanumerics([tailNumber, name, marketingName].join(' '));
     return (
       (tailNumber !== null && tailNumber === typedTailNumber) ||
       words.every((word) => text.includes(word))

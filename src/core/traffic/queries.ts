@@ -10,7 +10,7 @@ import {
 import type { Position } from './geometry';
 import { getDeviceTime, type ClockReference } from './serverClock';
 
-export const POLL_INTERVAL_MS = 5_000;
+const POLL_INTERVAL_MS = 5_000;
 export const MIN_AIRPORT_QUERY_LENGTH = 2;
 export const MAX_AIRPORT_QUERY_LENGTH = 100;
 // The request has the position rounded to 0.05°, so the exact one never leaves the phone.

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { QueryState } from '@/components/QueryState';
 import { useAircraftQuery } from '@/core/aircraft/queries';
-import { useRecordLookup } from '@/db/recentLookups';
+import { useStoreRecentLookup } from '@/db/recentLookups';
 import { Hero } from '@/ui/Hero';
 import { LightStatusBar } from '@/ui/LightStatusBar';
 import { PullToRefresh } from '@/ui/PullToRefresh';
@@ -35,7 +35,7 @@ export function AircraftDetailScreen({
   const styles = useStyles();
   const contentPadding = useContentPadding();
   const query = useAircraftQuery(route.params.aircraftId);
-  useRecordLookup(query.data);
+  useStoreRecentLookup(query.data);
   useHeaderRight(query.data && <SaveAircraftButton aircraft={query.data} />);
   return (
     <ScrollView

@@ -5,7 +5,7 @@ import { getAircraftIdentity } from '@/core/research/equipment';
 import { createSavedAircraft } from '@/core/saved/savedAircraft';
 import { useAircraftResearch } from '@/db/equipment';
 import { useRecord, useUpdateRecord } from '@/db/recordHooks';
-import { savedAircraftStore, useRecordBaseline } from '@/db/savedAircraft';
+import { savedAircraftStore, useStoreBaseline } from '@/db/savedAircraft';
 import { playSuccessHaptic } from '@/ui/haptics';
 import { IconButton } from '@/ui/IconButton';
 import { useShowToast } from '@/ui/Toast';
@@ -17,7 +17,7 @@ export function SaveAircraftButton({ aircraft }: { aircraft: AircraftDetail }): 
   const isSaved =
     useRecord(savedAircraftStore, aircraft.id).data?.serialNumber === identity.serialNumber;
   const { mutate } = useUpdateRecord(savedAircraftStore);
-  useRecordBaseline(useAircraftResearch(identity).query.data);
+  useStoreBaseline(useAircraftResearch(identity).query.data);
 
   function confirmChange(): void {
     playSuccessHaptic();

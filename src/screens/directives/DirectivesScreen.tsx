@@ -45,13 +45,13 @@ export function DirectivesScreen(): ReactNode {
   const query = useDirectiveSearchQuery(state.search);
   const directives = query.data ? listUniqueItems(query.data) : [];
   const firstPage = query.data?.pages[0];
-  const list = useRef<FlashListRef<DirectiveListItem>>(null);
-  useScrollToTop(list);
+  const listRef = useRef<FlashListRef<DirectiveListItem>>(null);
+  useScrollToTop(listRef);
 
   return (
     <TabScreen title="Directives">
       <FlashList
-        ref={list}
+        ref={listRef}
         data={directives}
         keyExtractor={(directive) => directive.id}
         renderItem={({ item, index }) => (

@@ -45,13 +45,13 @@ function Suggestions({ field, search, onSelect }: SuggestionsProps): ReactNode {
 /** Make and model, with suggestions for the field that was last in use. */
 export function ProductFields({ values, search, changeValues }: DirectiveSearchState): ReactNode {
   const [activeField, setActiveField] = useState<SuggestionField | null>(null);
-  const modelInput = useRef<TextInputInstance>(null);
+  const modelInputRef = useRef<TextInputInstance>(null);
   const examples = examplesByKind[values.kind];
 
   function selectMake(make: string): void {
     changeValues({ make });
     setActiveField('model');
-    modelInput.current?.focus();
+    modelInputRef.current?.focus();
   }
 
   function selectModel(model: string): void {
@@ -75,10 +75,10 @@ export function ProductFields({ values, search, changeValues }: DirectiveSearchS
           value={values.make}
           onChangeText={(make) => changeValues({ make })}
           onFocus={() => setActiveField('make')}
-          onSubmitEditing={() => modelInput.current?.focus()}
+          onSubmitEditing={() => modelInputRef.current?.focus()}
         />
         <TextField
-          ref={modelInput}
+          ref={modelInputRef}
           fill
           label="Model"
           placeholder={`e.g. ${examples.model}`}

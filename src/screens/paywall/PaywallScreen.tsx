@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { getSavingPercent } from '@/core/accounts/plans';
@@ -14,7 +14,7 @@ import { Logo } from '@/ui/Logo';
 import { BottomBar, useContentPadding } from '@/ui/Screen';
 import { Column } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
-import { createStyles, spacing } from '@/ui/theme';
+import { spacing } from '@/ui/theme';
 
 import { Offer } from './Offer';
 import { OutcomeBanner } from './OutcomeBanner';
@@ -29,7 +29,6 @@ const MIN_FULL_LAYOUT_HEIGHT = 760;
 const MIN_PINNED_OFFER_HEIGHT = 500;
 
 export function PaywallScreen(): ReactNode {
-  const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height < MIN_FULL_LAYOUT_HEIGHT * fontScale;
   const isOfferPinned = height >= MIN_PINNED_OFFER_HEIGHT * fontScale;
@@ -99,7 +98,7 @@ export function PaywallScreen(): ReactNode {
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
     justifyContent: 'space-between',
@@ -108,4 +107,4 @@ const useStyles = createStyles(() => ({
   },
   hero: { paddingTop: spacing.xs, paddingBottom: spacing.xl },
   content: { paddingTop: spacing.lg },
-}));
+});

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { describePlan, formatPrice } from '@/core/accounts/plans';
+import { describePlan, formatPlanPrice } from '@/core/accounts/plans';
 import type { Plan } from '@/core/services/billing';
 import { Badge } from '@/ui/Badge';
 import { playSelectionHaptic } from '@/ui/haptics';
@@ -52,7 +52,7 @@ export function PlanOption({
           {subtitle}
         </Text>
       </Column>
-      <Text variant="headline">{formatPrice(plan)}</Text>
+      <Text variant="headline">{formatPlanPrice(plan)}</Text>
     </Touchable>
   );
 }

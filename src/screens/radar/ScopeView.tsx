@@ -60,19 +60,19 @@ export function ScopeView({ traffic, controls, ...scopeProps }: ScopeViewProps):
   const fittedSize = Math.max(Math.floor(viewportHeight - panelHeight), MIN_FITTED_SIZE);
   const size = isCardOpen ? Math.min(fullSize, fittedSize) : fullSize;
 
-  const scrollView = useRef<ScrollViewInstance>(null);
+  const scrollViewRef = useRef<ScrollViewInstance>(null);
   useEffect(() => {
-    if (!isCardOpen) scrollView.current?.scrollTo({ y: 0, animated: false });
+    if (!isCardOpen) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [isCardOpen]);
 
   // The resize of the scope would interrupt an animated scroll.
   function scrollToCard(): void {
-    if (isCardOpen) scrollView.current?.scrollToEnd({ animated: false });
+    if (isCardOpen) scrollViewRef.current?.scrollToEnd({ animated: false });
   }
 
   return (
     <ScrollView
-      ref={scrollView}
+      ref={scrollViewRef}
       alwaysBounceVertical={false}
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
       onContentSizeChange={scrollToCard}

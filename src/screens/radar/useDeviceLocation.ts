@@ -33,10 +33,10 @@ export type DeviceLocation = {
 function usePosition(isEnabled: boolean): { position: Position | null; hasFailed: boolean } {
   const [position, setPosition] = useState<Position | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
-  const pausedAtMs = useRef(0);
+  const pausedAtMsRef = useRef(0);
   useEffect(() => {
     if (!isEnabled) return;
-    if (Date.now() - pausedAtMs.current > MAX_PAUSE_MS) setPosition(null);
+    if (Date.now() - pausedAtMsRef.current > MAX_PAUSE_MS) setPosition(null);
     const reportFailure = (): void => setHasFailed(true);
     const timer = setTimeout(reportFailure, FIRST_POSITION_TIMEOUT_MS);
     const pendingSubscription = watchPositionAsync(
@@ -49,7 +49,7 @@ function usePosition(isEnabled: boolean): { position: Position | null; hasFailed
       reportFailure,
     ).catch(reportFailure);
     return () => {
-      pausedAtMs.current = Date.now();
+      pausedAtMsRef.current = Date.now();
       clearTimeout(timer);
       void pendingSubscription.then((subscription) => subscription?.remove());
     };

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { useEntitlement, useRequirePaidTier } from '@/core/accounts/hooks';
 import { getToday } from '@/core/parseDate';
@@ -12,8 +13,6 @@ import { Button } from '@/ui/Button';
 import { playSuccessHaptic } from '@/ui/haptics';
 import { Column, Row } from '@/ui/Stack';
 import { useShowToast } from '@/ui/Toast';
-
-const EXPORT_BUTTON_STYLE = { flex: 1.5 };
 
 type ReportActionsProps = { report: DirectiveReport; updates: ReportUpdates | undefined };
 
@@ -45,7 +44,7 @@ export function ReportActions({ report, updates }: ReportActionsProps): ReactNod
       <Column fill>
         <Button variant="secondary" label="Save" onPress={() => requirePaidTier(confirmSave)} />
       </Column>
-      <Column style={EXPORT_BUTTON_STYLE}>
+      <Column style={styles.exportButton}>
         <Button
           icon={isPaid ? 'export-variant' : 'lock'}
           label="Export PDF"
@@ -56,3 +55,5 @@ export function ReportActions({ report, updates }: ReportActionsProps): ReactNod
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ exportButton: { flex: 1.5 } });

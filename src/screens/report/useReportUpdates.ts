@@ -65,7 +65,7 @@ export function useReportUpdates(report: DirectiveReport): UpdateCheck {
     });
   }, [report.id, current, canRefresh, mutate]);
 
-  function getProblem(): UpdateCheck['problem'] {
+  function getCheckProblem(): UpdateCheck['problem'] {
     if (!isOnline) return 'offline';
     if (queries.some((query) => query.isError)) return 'failed';
     if (hasSerialChanged) return 'serial_changed';
@@ -77,7 +77,7 @@ export function useReportUpdates(report: DirectiveReport): UpdateCheck {
   return {
     result,
     isSettled,
-    problem: getProblem(),
+    problem: getCheckProblem(),
     retryCheck: () => queries.forEach((query) => void query.refetch()),
   };
 }

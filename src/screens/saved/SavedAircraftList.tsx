@@ -6,7 +6,7 @@ import { useAircraftQuery } from '@/core/aircraft/queries';
 import { formatCount } from '@/core/format';
 import { listNewDirectiveIds, type SavedAircraft } from '@/core/saved/savedAircraft';
 import { useAircraftResearch } from '@/db/equipment';
-import { savedAircraftStore, useRecordBaseline, useSavedAircraftList } from '@/db/savedAircraft';
+import { savedAircraftStore, useStoreBaseline, useSavedAircraftList } from '@/db/savedAircraft';
 import { Badge } from '@/ui/Badge';
 import { EmptyState } from '@/ui/EmptyState';
 import { Icon } from '@/ui/Icon';
@@ -17,7 +17,7 @@ import { SavedList } from './SavedList';
 function AircraftStatus({ aircraft }: { aircraft: SavedAircraft }): ReactNode {
   useAircraftQuery(aircraft.id);
   const { data: directives, isError } = useAircraftResearch(aircraft).query;
-  useRecordBaseline(directives);
+  useStoreBaseline(directives);
   if (directives && directives.aircraft.serialNumber !== aircraft.serialNumber) {
     return <Badge tone="danger" label="Serial changed" />;
   }

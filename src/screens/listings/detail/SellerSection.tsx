@@ -8,7 +8,7 @@ import {
   type ListingDetail,
 } from '@/core/api/generated';
 import { formatDate } from '@/core/format';
-import { abuseReasonLabels } from '@/core/listings/format';
+import { listingAbuseReasonLabels } from '@/core/listings/format';
 import { useListingMutation } from '@/core/listings/queries';
 import { CardList } from '@/ui/Card';
 import { IconTile } from '@/ui/IconTile';
@@ -46,7 +46,7 @@ export function SellerSection({ listing }: { listing: ListingDetail }): ReactNod
       {isReporting && (
         <AbuseReportSheet
           title="Report listing"
-          reasonLabels={abuseReasonLabels}
+          reasonLabels={listingAbuseReasonLabels}
           sendReport={sendReport}
           onClose={() => setIsReporting(false)}
         />
