@@ -56,7 +56,6 @@ def build_document(number="2011-10-09", *, document_type="ADFRAWD", **fields):
         f"{prefix}Make": ["Cessna Aircraft Company"],
         f"{prefix}Model": ["172N"],
         f"{prefix}ProductType{plural}": ["Aircraft"],
-        f"{prefix}ProductSubType{plural}": ["Small Airplane"],
         f"{prefix}SupersededAD": None,
         f"{prefix}SupersededBy": None,
     }

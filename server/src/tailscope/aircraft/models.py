@@ -72,7 +72,7 @@ AirworthinessClass = Literal[
 ]
 
 # An import replaces these four tables together, so they declare no foreign key constraints, which
-# SQLite would check for each of 550,000 rows.
+# SQLite would check for each of 535,000 rows.
 
 
 class Engine(Base):
@@ -104,8 +104,6 @@ class ModelCode(Base):
     # The registry's spellings, such as "TEXTRON AVIATION INC" and "95-B55 (T42A)".
     registry_make: Mapped[str]
     registry_model: Mapped[str]
-    type_certificate_number: Mapped[str | None]
-    type_certificate_holder: Mapped[str | None]
     registration_count: Mapped[int]
 
 

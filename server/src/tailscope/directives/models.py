@@ -51,8 +51,6 @@ class Directive(Base):
     superseded_by: Mapped[str | None]
 
     title: Mapped[str | None]
-    # DRS's product subtypes, such as "Small Airplane" and "Rotorcraft". Often empty.
-    product_subtypes: Mapped[list[str]] = mapped_column(JSON, default=list)
     # Independent lists: DRS does not say which make a model belongs to.
     makes: Mapped[list[str]] = mapped_column(JSON)
     models: Mapped[list[str]] = mapped_column(JSON)
@@ -82,4 +80,4 @@ class Supersedure(Base):
     __table_args__ = ({"schema": REFERENCE_SCHEMA},)
 
     predecessor_id: Mapped[str] = mapped_column(primary_key=True)
-    successor_id: Mapped[str] = mapped_column(primary_key=True, index=True)
+    successor_id: Mapped[str] = mapped_column(primary_key=True)

@@ -74,7 +74,7 @@ MODEL_LAYOUT = FileLayout(
     },
     selected_columns=[
         "CODE", "MFR", "MODEL", "TYPE-ACFT", "TYPE-ENG", "BUILD-CERT-IND", "NO-ENG", "NO-SEATS",
-        "AC-WEIGHT", "TC-DATA-SHEET", "TC-DATA-HOLDER",
+        "AC-WEIGHT",
     ],
 )
 ENGINE_LAYOUT = FileLayout(

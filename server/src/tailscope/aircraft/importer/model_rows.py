@@ -133,7 +133,5 @@ def build_code_rows(fleet_index: FleetIndex) -> Iterator[Row]:
             "model_id": model_id,
             "registry_make": get_public_spelling(record.make),
             "registry_model": record.model,
-            "type_certificate_number": record.type_certificate_number or None,
-            "type_certificate_holder": record.type_certificate_holder or None,
             "registration_count": registration_counts[code],
         }

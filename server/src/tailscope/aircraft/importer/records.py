@@ -15,8 +15,6 @@ class ModelRecord(NamedTuple):
     engine_count: str
     seat_count: str
     weight_class: str
-    type_certificate_number: str = ""
-    type_certificate_holder: str = ""
 
 
 class EngineRecord(NamedTuple):

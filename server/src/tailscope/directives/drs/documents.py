@@ -83,7 +83,6 @@ class DrsDocument(BaseModel):
     makes: Names = create_field("Make")
     models: Names = create_field("Model")
     product_types: Names = create_field("ProductType", "ProductTypes")
-    product_subtypes: Names = create_field("ProductSubType", "ProductSubTypes")
     predecessor_numbers: Names = create_field("SupersededAD")
     successor_numbers: Names = create_field("SupersededBy")
     # DRS has an emergency directive's text only as a file.
@@ -162,7 +161,6 @@ def convert_document(document: DrsDocument) -> dict[str, Any]:
         "predecessor_numbers": list(map(normalize_number, document.predecessor_numbers)),
         "successor_numbers": list(map(normalize_number, document.successor_numbers)),
         "title": title,
-        "product_subtypes": document.product_subtypes,
         "makes": document.makes,
         "models": document.models,
         "applicability": document.text and extract_applicability(document.text),

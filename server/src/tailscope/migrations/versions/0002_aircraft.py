@@ -25,8 +25,6 @@ def upgrade() -> None:
         sa.Column("model_id", sa.String(), nullable=False),
         sa.Column("registry_make", sa.String(), nullable=False),
         sa.Column("registry_model", sa.String(), nullable=False),
-        sa.Column("type_certificate_number", sa.String()),
-        sa.Column("type_certificate_holder", sa.String()),
         sa.Column("registration_count", sa.Integer(), nullable=False),
         sa.Index("ix_model_codes_model_id", "model_id"),
         schema="reference",

@@ -32,7 +32,6 @@ def upgrade() -> None:
         sa.Column("status", sa.String(), nullable=False),
         sa.Column("superseded_by", sa.String(), nullable=True),
         sa.Column("title", sa.String(), nullable=True),
-        sa.Column("product_subtypes", sa.JSON(), nullable=False),
         sa.Column("makes", sa.JSON(), nullable=False),
         sa.Column("models", sa.JSON(), nullable=False),
         sa.Column("applicability", sa.String(), nullable=True),
@@ -43,7 +42,7 @@ def upgrade() -> None:
     op.create_table(
         "supersedures",
         sa.Column("predecessor_id", sa.String(), primary_key=True),
-        sa.Column("successor_id", sa.String(), primary_key=True, index=True),
+        sa.Column("successor_id", sa.String(), primary_key=True),
         schema="reference",
     )
     op.execute(
