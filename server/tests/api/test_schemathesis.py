@@ -22,6 +22,8 @@ schema = schemathesis.openapi.from_path(
         {
             "seed": 1,
             "base-url": "http://testserver",
+            # On a busy machine, a scan can exceed the default of 10 seconds.
+            "request-timeout": 120,
             "suppress-health-check": ["all"],
             "generation": {"max-examples": EXAMPLE_COUNT, "database": "none"},
             # This phase has no example limit, so only the longer run includes it.
