@@ -11,6 +11,22 @@ import { Column } from './Stack';
 import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
+type FieldErrorProps = {
+  /** Names the field in the screen reader's announcement. */
+  label: string;
+  error: string | null | undefined;
+};
+
+export function FieldError({ label, error }: FieldErrorProps): ReactNode {
+  useAnnouncement(error ? `${label}: ${error}` : undefined);
+  if (!error) return null;
+  return (
+    <Text role="alert" variant="caption" color="danger">
+      {error}
+    </Text>
+  );
+}
+
 type TextFieldProps = InputProps & {
   label: string;
   hint?: string;
@@ -22,7 +38,6 @@ type TextFieldProps = InputProps & {
 };
 
 export function TextField({ label, hint, error, unit, fill, ...props }: TextFieldProps): ReactNode {
-  useAnnouncement(error && `${label}: ${error}`);
   return (
     <Column gap="xs" fill={fill}>
       <Text aria-hidden variant="captionStrong" color="textSecondary">
@@ -35,11 +50,7 @@ export function TextField({ label, hint, error, unit, fill, ...props }: TextFiel
         trailing={unit ? <Text color="textSecondary">{unit}</Text> : null}
         {...props}
       />
-      {error ? (
-        <Text role="alert" variant="caption" color="danger">
-          {error}
-        </Text>
-      ) : null}
+      <FieldError label={label} error={error} />
       {hint && !error ? (
         <Text variant="caption" color="textSecondary">
           {hint}

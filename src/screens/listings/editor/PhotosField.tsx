@@ -15,6 +15,7 @@ import { IconButton } from '@/ui/IconButton';
 import { Section } from '@/ui/Section';
 import { Row } from '@/ui/Stack';
 import { Text } from '@/ui/Text';
+import { FieldError } from '@/ui/TextField';
 import { createStyles, radius, spacing } from '@/ui/theme';
 import { Touchable } from '@/ui/Touchable';
 
@@ -101,11 +102,7 @@ export function PhotosField({ form, picker }: PhotosFieldProps): ReactNode {
           </Touchable>
         )}
       </Row>
-      {error && (
-        <Text role="alert" aria-live="polite" variant="caption" color="danger">
-          {error.message}
-        </Text>
-      )}
+      <FieldError label="Photos" error={error?.message} />
     </Section>
   );
 }

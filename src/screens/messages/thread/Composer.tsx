@@ -7,7 +7,7 @@ import { playSelectionHaptic } from '@/ui/haptics';
 import { IconButton } from '@/ui/IconButton';
 import { Input } from '@/ui/Input';
 import { Column, Row } from '@/ui/Stack';
-import { Text } from '@/ui/Text';
+import { FieldError } from '@/ui/TextField';
 import { MIN_TOUCH_SIZE } from '@/ui/theme';
 
 type ComposerProps = {
@@ -30,11 +30,7 @@ export function Composer({ userId, threadId, onSend }: ComposerProps): ReactNode
 
   return (
     <>
-      {lengthError && (
-        <Text role="alert" variant="caption" color="danger">
-          {lengthError}
-        </Text>
-      )}
+      <FieldError label="Message" error={lengthError} />
       <Row gap="sm" align="flex-end">
         <Column fill>
           <Input
