@@ -1,4 +1,4 @@
-import { onlineManager } from '@tanstack/react-query';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, render, userEvent } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
@@ -34,4 +34,8 @@ export async function renderApp({
 
 export async function setOnline(isOnline) {
   await act(() => onlineManager.setOnline(isOnline));
+}
+
+export async function setForeground(isForeground) {
+  await act(() => focusManager.setFocused(isForeground));
 }

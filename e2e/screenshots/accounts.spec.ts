@@ -9,7 +9,13 @@ import {
   updateStoreAccount,
 } from '../support/account';
 import { SERVER_URL } from '../support/addresses';
-import { captureWithText, failRequests, suspendRequests, test } from '../support/test';
+import {
+  captureWithText,
+  failRequests,
+  mockResponse,
+  suspendRequests,
+  test,
+} from '../support/test';
 
 const TRIAL_LABEL = 'Start 7-day free trial';
 
@@ -22,10 +28,7 @@ async function setStoreMode(page, mode) {
 }
 
 async function refuseNextRequest(page, path, status, json) {
-  const headers = { 'Access-Control-Allow-Origin': '*' };
-  await page.route(SERVER_URL + path, (route) => route.fulfill({ status, json, headers }), {
-    times: 1,
-  });
+  await mockResponse(page, path, { status, json }, { times: 1 });
 }
 
 test('sign-in @dense', async ({ page }) => {

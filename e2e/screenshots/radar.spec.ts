@@ -6,25 +6,27 @@ import {
 } from '@test/fixtures/traffic';
 
 import { locatedDevice, mockTraffic, turnCompass } from '../support/radar';
-import { captureScreen, expect, failRequests, suspendRequests, test } from '../support/test';
-
-async function captureWhenVisible(page, text, name) {
-  await expect(page.getByText(text).first()).toBeVisible();
-  await captureScreen(page, `radar-${name}`);
-}
+import {
+  captureScreen,
+  captureWithText,
+  expect,
+  failRequests,
+  suspendRequests,
+  test,
+} from '../support/test';
 
 test('radar without location @dense', async ({ page }) => {
   await page.goto('/radar');
-  await captureWhenVisible(page, 'Location is off', 'location-off');
+  await captureWithText(page, 'Location is off', 'radar-location-off');
 
   await page.getByLabel('Airport').fill('qqzz');
-  await captureWhenVisible(page, 'No airport found', 'airport-no-match');
+  await captureWithText(page, 'No airport found', 'radar-airport-no-match');
 
   await page.getByLabel('Airport').fill('oakland');
-  await captureWhenVisible(page, /^OAK$/, 'airport-search');
+  await captureWithText(page, /^OAK$/, 'radar-airport-search');
 
   await page.getByText(/^OAK$/).click();
-  await captureWhenVisible(page, /airborne/, 'airport');
+  await captureWithText(page, /airborne/, 'radar-airport');
 });
 
 test.describe('with location', () => {
@@ -37,12 +39,12 @@ test.describe('with location', () => {
     await captureScreen(page, 'radar-scope');
 
     await page.keyboard.press('ArrowDown');
-    await captureWhenVisible(page, /Compass may be off/, 'calibration');
+    await captureWithText(page, /Compass may be off/, 'radar-calibration');
     await page.keyboard.press('ArrowUp');
 
     await page.getByRole('button', { name: 'Show list' }).click();
     await page.getByRole('button', { name: /^N\d/ }).first().click();
-    await captureWhenVisible(page, 'Specs and directives', 'list');
+    await captureWithText(page, 'Specs and directives', 'radar-list');
 
     await page.getByRole('button', { name: 'Show scope' }).click();
     await expect(page.getByText('Specs and directives')).toBeInViewport({ ratio: 1 });
@@ -50,17 +52,17 @@ test.describe('with location', () => {
 
     await page.getByRole('button', { name: 'Radar options' }).click();
     await page.getByRole('checkbox', { name: 'Above 24,000 ft' }).click();
-    await captureWhenVisible(page, /filtered out/, 'options');
+    await captureWithText(page, /filtered out/, 'radar-options');
   });
 
   test('radar without a position @dense', async ({ page }) => {
     await page.addInitScript(() => (navigator.geolocation.watchPosition = () => 1));
     await page.clock.install();
     await page.goto('/radar');
-    await captureWhenVisible(page, 'Finding your position…', 'locating');
+    await captureWithText(page, 'Finding your position…', 'radar-locating');
 
     await page.clock.fastForward(15_000);
-    await captureWhenVisible(page, 'Can’t find your position', 'no-position');
+    await captureWithText(page, 'Can’t find your position', 'radar-no-position');
   });
 
   test('radar feed states @dense', async ({ page, context }) => {
@@ -75,18 +77,18 @@ test.describe('with location', () => {
     for (const [name, text, fields] of states) {
       await mockTraffic(page, buildTrafficResponse([], fields));
       await page.goto('/radar');
-      await captureWhenVisible(page, text, name);
+      await captureWithText(page, text, `radar-${name}`);
     }
 
     await suspendRequests(page, '/traffic*');
     await page.getByRole('radio', { name: '25 NM' }).click();
-    await captureWhenVisible(page, 'Loading', 'loading');
+    await captureWithText(page, 'Loading', 'radar-loading');
 
     await failRequests(page, '/traffic*');
     await page.getByRole('radio', { name: '10 NM' }).click();
-    await captureWhenVisible(page, /Something went wrong/, 'error');
+    await captureWithText(page, /Something went wrong/, 'radar-error');
 
     await context.setOffline(true);
-    await captureWhenVisible(page, "You're offline", 'offline');
+    await captureWithText(page, "You're offline", 'radar-offline');
   });
 });

@@ -1,72 +1,67 @@
 import { becomePaid } from '../support/account';
 import { checkCategories, openChoices, openSegment } from '../support/research';
-import { captureScreen, expect, failRequests, suspendRequests, test } from '../support/test';
+import { captureWithText, failRequests, suspendRequests, test } from '../support/test';
 
 const SCREEN_PATH = '/aircraft/N172AB/directives';
-
-async function captureWhenVisible(page, text, name) {
-  await expect(page.getByText(text).last()).toBeVisible();
-  await captureScreen(page, `research-${name}`);
-}
 
 test('aircraft directives on the paid tier @dense', async ({ page }) => {
   await becomePaid(page);
   await page.goto(SCREEN_PATH);
-  await captureWhenVisible(page, 'Check for this aircraft', 'airframe');
+  await captureWithText(page, 'Check for this aircraft', 'research-airframe');
 
   await page.getByRole('button', { name: 'Filter' }).click();
   await page.getByRole('button', { name: 'Marked recurring' }).click();
-  await captureWhenVisible(page, 'Check for this aircraft', 'filter');
+  await captureWithText(page, 'Check for this aircraft', 'research-filter');
   await page.getByRole('button', { name: 'Close filter' }).click();
 
   await openSegment(page, 'Engine');
-  await captureWhenVisible(page, 'Check for this engine', 'engine');
+  await captureWithText(page, 'Check for this engine', 'research-engine');
   await openChoices(page, 'Engine');
-  await captureWhenVisible(page, 'O-320-H2AD', 'engine-picker');
+  await captureWithText(page, 'O-320-H2AD', 'research-engine-picker');
   await page.getByRole('radio', { name: 'O-320-H2AD' }).click();
 
   await openSegment(page, 'Propeller');
-  await captureWhenVisible(page, 'Propeller not chosen', 'propeller');
+  await captureWithText(page, 'Propeller not chosen', 'research-propeller');
   await openChoices(page, 'Propeller');
-  await captureWhenVisible(page, 'Enter the model', 'propeller-picker');
+  await captureWithText(page, 'Enter the model', 'research-propeller-picker');
   await page.getByRole('button', { name: 'Close', exact: true }).click();
 
   await openChoices(page, 'Appliances');
   await checkCategories(page, ['Ignition switches', 'Magnetos']);
-  await captureWhenVisible(page, 'Engine accessories', 'checklist');
+  await captureWithText(page, 'Engine accessories', 'research-checklist');
   await page.getByRole('button', { name: 'Done' }).click();
-  await captureWhenVisible(page, 'Listed for this aircraft or engine', 'appliances');
+  await captureWithText(page, 'Listed for this aircraft or engine', 'research-appliances');
 });
 
 test('aircraft directives on the free tier @dense', async ({ page, context }) => {
   await page.goto(SCREEN_PATH);
-  await captureWhenVisible(page, 'directives are locked', 'free');
+  await captureWithText(page, 'directives are locked', 'research-free');
 
   await openSegment(page, 'Engine');
-  await captureWhenVisible(page, 'Unlock with Pro', 'locked');
+  await captureWithText(page, 'Unlock with Pro', 'research-locked');
 
   await openSegment(page, 'Airframe');
   await context.setOffline(true);
-  await captureWhenVisible(page, 'Showing what was last loaded', 'offline');
+  await captureWithText(page, 'Showing what was last loaded', 'research-offline');
 });
 
 test('aircraft directives of a homebuilt with an unknown engine', async ({ page }) => {
   await becomePaid(page);
   await page.goto('/aircraft/N77VA/directives');
-  await captureWhenVisible(page, 'Not type-certificated', 'no-match');
+  await captureWithText(page, 'Not type-certificated', 'research-no-match');
 
   await openSegment(page, 'Engine');
-  await captureWhenVisible(page, 'Engine unknown', 'engine-unknown');
+  await captureWithText(page, 'Engine unknown', 'research-engine-unknown');
 });
 
 test('aircraft directives while loading', async ({ page }) => {
   await suspendRequests(page, `${SCREEN_PATH}*`);
   await page.goto(SCREEN_PATH);
-  await captureWhenVisible(page, 'Information only', 'loading');
+  await captureWithText(page, 'Information only', 'research-loading');
 });
 
 test('aircraft directives after a failed request', async ({ page }) => {
   await failRequests(page, `${SCREEN_PATH}*`);
   await page.goto(SCREEN_PATH);
-  await captureWhenVisible(page, 'Retry', 'error');
+  await captureWithText(page, 'Retry', 'research-error');
 });

@@ -1,4 +1,4 @@
-import { SERVER_URL } from './addresses';
+import { mockResponse } from './test';
 
 export const locatedDevice = {
   permissions: ['geolocation'],
@@ -6,9 +6,7 @@ export const locatedDevice = {
 };
 
 export async function mockTraffic(page, response) {
-  await page.route(`${SERVER_URL}/traffic*`, (route) =>
-    route.fulfill({ json: response, headers: { 'Access-Control-Allow-Origin': '*' } }),
-  );
+  await mockResponse(page, '/traffic*', { json: response });
 }
 
 /** Turns the simulated compass from north to `headingDeg`, which is a multiple of 15. */

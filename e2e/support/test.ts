@@ -48,11 +48,18 @@ export async function captureWithText(page, text, name) {
   await captureScreen(page, name);
 }
 
-/** Answers the server requests that match `pathGlob` with status 500. */
-export async function failRequests(page, pathGlob) {
-  await page.route(SERVER_URL + pathGlob, (route) =>
-    route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } }),
+/** Answers the server requests that match `pathGlob`. `routeOptions` is that of page.route. */
+export async function mockResponse(page, pathGlob, response, routeOptions) {
+  const headers = { 'Access-Control-Allow-Origin': '*' };
+  await page.route(
+    SERVER_URL + pathGlob,
+    (route) => route.fulfill({ ...response, headers }),
+    routeOptions,
   );
+}
+
+export async function failRequests(page, pathGlob) {
+  await mockResponse(page, pathGlob, { status: 500 });
 }
 
 /** Leaves the server requests that match `pathGlob` unanswered, which holds the loading state. */

@@ -10,14 +10,11 @@ import { Sheet } from '@/ui/Sheet';
 import { ToastProvider } from '@/ui/Toast';
 import { createAccountServices } from '@test/account';
 import { buildPurchase, buildSession } from '@test/fixtures/accounts';
+import { pressButton } from '@test/pressButton';
 
 import { useAccessRequests } from './useAccessRequests';
 
 const Stack = createNativeStackNavigator();
-
-async function pressButton(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 describe.each([
   ['SignIn', useRequireSignIn, { session: buildSession() }],
@@ -53,7 +50,7 @@ describe.each([
       </AccountContext>,
       { wrapper: ToastProvider },
     );
-    await pressButton('Run');
+    await pressButton(userEvent, 'Run');
     return store;
   }
 
@@ -75,7 +72,7 @@ describe.each([
 
   test('is dropped when the screen is dismissed', async () => {
     const store = await requestAction();
-    await pressButton('Dismiss');
+    await pressButton(userEvent, 'Dismiss');
 
     await act(() => store.updateCredentials(grantingCredentials));
 
@@ -86,7 +83,7 @@ describe.each([
     await requestAction();
     expect(screen.queryByText('Run', { includeHiddenElements: true })).toBeNull();
 
-    await pressButton('Dismiss');
+    await pressButton(userEvent, 'Dismiss');
 
     expect(await screen.findByRole('button', { name: 'Run' })).toBeVisible();
   });

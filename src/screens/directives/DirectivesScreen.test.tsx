@@ -7,7 +7,7 @@ import {
   buildDirectiveSummary,
   directivesDataset,
 } from '@test/fixtures/directives';
-import { mockServer } from '@test/mockServer';
+import { getLastQueryParams, mockServer } from '@test/mockServer';
 import { renderApp, setOnline } from '@test/renderApp';
 
 const seatRails = buildDirectiveSummary();
@@ -21,10 +21,6 @@ const ignitionSwitch = buildDirectiveSummary({ number: '93-05-06', kind: 'applia
 
 function replyToSearch(buildPage) {
   mockServer.onGet('/directives').reply(({ params }) => [200, buildPage(params)]);
-}
-
-function getLastSearch() {
-  return mockServer.history.get.findLast(({ url }) => url === '/directives').params;
 }
 
 async function enterKeyword(text) {
@@ -60,7 +56,7 @@ test('acceptance check 3: selecting Engine opens the paywall for a free user', a
   await user.press(await screen.findByRole('radio', { name: 'Engine, locked' }));
 
   expect(await screen.findByRole('heading', { name: 'Tailscope Pro' })).toBeVisible();
-  expect(getLastSearch().kind).toBe('aircraft');
+  expect(getLastQueryParams('/directives').kind).toBe('aircraft');
 });
 
 test('acceptance check 4: a historical search shows superseded badges and the footer', async () => {
@@ -83,7 +79,9 @@ test('suggestions fill in the make and then the model', async () => {
   await user.press(await screen.findByRole('button', { name: 'Cessna' }));
   await user.press(await screen.findByRole('button', { name: '172N' }));
 
-  await waitFor(() => expect(getLastSearch()).toMatchObject({ make: 'Cessna', model: '172N' }));
+  await waitFor(() =>
+    expect(getLastQueryParams('/directives')).toMatchObject({ make: 'Cessna', model: '172N' }),
+  );
 });
 
 test('matches of another kind are one tap away', async () => {

@@ -6,6 +6,7 @@ import { billingWithoutPlans } from '@/core/services/billing';
 import { createAccountServices } from '@test/account';
 import { buildPurchase, buildStoreAccount, testUser } from '@test/fixtures/accounts';
 import { mockServer } from '@test/mockServer';
+import { pressButton } from '@test/pressButton';
 import { renderApp } from '@test/renderApp';
 
 const TRIAL_LABEL = 'Start 7-day free trial';
@@ -14,10 +15,6 @@ function createBilling(storeAccount = {}) {
   const { billing } = createAccountServices();
   billing.updateStoreAccount(storeAccount);
   return billing;
-}
-
-async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
 }
 
 async function openPaywall(billing = createBilling(), isSignedIn = false) {

@@ -1,4 +1,3 @@
-import { focusManager } from '@tanstack/react-query';
 import { act, screen } from '@testing-library/react-native';
 import { watchPositionAsync } from 'expo-location';
 import { State } from 'react-native-gesture-handler';
@@ -13,7 +12,7 @@ import {
 } from '@test/fixtures/traffic';
 import { mockServer } from '@test/mockServer';
 import { advanceTime, listTrafficRequests, renderRadar } from '@test/radar';
-import { setOnline } from '@test/renderApp';
+import { setForeground, setOnline } from '@test/renderApp';
 
 jest.mock('expo-location');
 jest.useFakeTimers();
@@ -188,7 +187,7 @@ describe('polling', () => {
   });
 
   test.each([
-    ['in the background', () => act(() => focusManager.setFocused(false))],
+    ['in the background', () => setForeground(false)],
     ['on another tab', (user) => user.press(screen.getByText('Search'))],
   ])('stops, with the sensors, %s', async (_description, hideScreen) => {
     const { user, compass, positionSubscription } = await renderLiveRadar();
@@ -260,11 +259,11 @@ test.each([
   'after %d min in the background, the previous position is used: %s',
   async (minutes, expected) => {
     const { positionSubscription } = await renderLiveRadar();
-    await act(() => focusManager.setFocused(false));
+    await setForeground(false);
     jest.setSystemTime(Date.now() + minutes * 60_000);
     watchPositionAsync.mockResolvedValue(positionSubscription);
 
-    await act(() => focusManager.setFocused(true));
+    await setForeground(true);
 
     expect(screen.queryByLabelText(/^Radar scope/) !== null).toBe(expected);
   },

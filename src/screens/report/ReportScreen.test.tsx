@@ -14,6 +14,7 @@ import {
 } from '@test/fixtures/reports';
 import { buildAircraftDirectives } from '@test/fixtures/research';
 import { mockServer } from '@test/mockServer';
+import { pressButton } from '@test/pressButton';
 import { renderApp, setOnline } from '@test/renderApp';
 
 /** Offline unless `lookup` is given. */
@@ -28,10 +29,6 @@ async function openReport(
   const app = await renderApp({ path: `reports/${report.id}`, tier });
   await screen.findByRole('heading', { name: report.title });
   return app;
-}
-
-async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name }));
 }
 
 async function submitAsComplied(user) {

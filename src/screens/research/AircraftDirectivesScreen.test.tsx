@@ -5,7 +5,7 @@ import { emptyEquipment } from '@/core/research/equipment';
 import { equipmentStore, getEquipmentId } from '@/db/equipment';
 import { buildAircraftDetail } from '@test/fixtures/aircraft';
 import { buildAircraftDirectives } from '@test/fixtures/research';
-import { mockServer } from '@test/mockServer';
+import { getLastQueryParams, mockServer } from '@test/mockServer';
 import { renderApp } from '@test/renderApp';
 
 const DIRECTIVES_PATH = '/aircraft/N12345/directives';
@@ -21,10 +21,6 @@ async function renderDirectives({ isPaid = true, ...overrides } = {}) {
   const app = await renderApp({ path: DIRECTIVES_PATH.slice(1), tier: isPaid ? 'pro' : 'free' });
   await screen.findByRole('radio', { name: /^Airframe/ });
   return app;
-}
-
-function getLastRequestParams() {
-  return mockServer.history.get.findLast(({ url }) => url === DIRECTIVES_PATH).params;
 }
 
 test('the airframe list keeps directives outside the serial range visible', async () => {
@@ -53,7 +49,7 @@ test('a chosen engine is stored and sent to the server', async () => {
   await user.press(screen.getByRole('button', { name: /Choose the exact engine/ }));
   await user.press(await screen.findByRole('radio', { name: /O-320-H2AD/ }));
 
-  await waitFor(() => expect(getLastRequestParams().engineModel).toBe('O-320-H2AD'));
+  await waitFor(() => expect(getLastQueryParams(DIRECTIVES_PATH).engineModel).toBe('O-320-H2AD'));
   await screen.findByText('80-14-07');
   expect(await equipmentStore.getRecord(EQUIPMENT_ID)).toMatchObject({ engine: exactEngine });
 });
@@ -73,7 +69,10 @@ test('checked equipment categories are sent to the server', async () => {
   await user.press(screen.getByRole('button', { name: 'Done' }));
 
   await waitFor(() => expect(screen.queryByRole('progressbar')).toBeNull());
-  expect(getLastRequestParams().categoryIds).toEqual(['ignition-switches', 'magnetos']);
+  expect(getLastQueryParams(DIRECTIVES_PATH).categoryIds).toEqual([
+    'ignition-switches',
+    'magnetos',
+  ]);
 });
 
 test.each([
@@ -87,7 +86,7 @@ test.each([
 
   await renderDirectives();
 
-  expect(getLastRequestParams().engineModel).toBe(expectedModel);
+  expect(getLastQueryParams(DIRECTIVES_PATH).engineModel).toBe(expectedModel);
 });
 
 test('closing the filter restores the full list', async () => {

@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import { loadCredentials } from '@/core/accounts/credentials';
 import { testUser } from '@test/fixtures/accounts';
-import { mockServer } from '@test/mockServer';
+import { listRequestBodies, mockServer } from '@test/mockServer';
 import { renderApp } from '@test/renderApp';
 
 beforeEach(() => {
@@ -16,12 +16,6 @@ beforeEach(() => {
         : [401],
     );
 });
-
-function listPostedBodies(path) {
-  return mockServer.history.post
-    .filter(({ url }) => url === path)
-    .map(({ data }) => JSON.parse(data));
-}
 
 async function submitEmail(email = testUser.email) {
   const app = await renderApp({ path: 'profile' });
@@ -50,7 +44,7 @@ test('a pasted code signs in and stores the token', async () => {
   await pasteCode(user, ' 123 456 ');
 
   expect(await screen.findByRole('button', { name: 'Sign out' })).toBeVisible();
-  expect(listPostedBodies('/auth/verify')).toMatchObject([
+  expect(listRequestBodies('post', '/auth/verify')).toMatchObject([
     { email: testUser.email, code: '123456' },
   ]);
   expect(loadCredentials(services.secureStorage).session.token).toBe('new-token');
@@ -78,7 +72,7 @@ test('an incomplete address is not sent', async () => {
   await submitEmail('pilot@example');
 
   expect(await screen.findByText('Enter a valid email address.')).toBeVisible();
-  expect(listPostedBodies('/auth/code')).toEqual([]);
+  expect(listRequestBodies('post', '/auth/code')).toEqual([]);
 });
 
 test('a mail failure is shown and the address is kept', async () => {
@@ -128,7 +122,7 @@ describe('a resend', () => {
 
     expect(await screen.findByRole('heading', { name: 'New code sent' })).toBeVisible();
     expect(screen.getByText(/Resend in \d+ s/)).toBeVisible();
-    expect(listPostedBodies('/auth/code')).toHaveLength(2);
+    expect(listRequestBodies('post', '/auth/code')).toHaveLength(2);
   });
 
   test('that fails shows the cause and can be repeated', async () => {

@@ -2,12 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { savedListingStore } from '@/db/savedListings';
 import { buildListingPage, buildListingSummary, LISTING_ID } from '@test/fixtures/listings';
-import { mockServer } from '@test/mockServer';
+import { getLastQueryParams, mockServer } from '@test/mockServer';
 import { renderApp, setOnline } from '@test/renderApp';
-
-function getLastListingParams() {
-  return mockServer.history.get.findLast(({ url }) => url === '/listings').params;
-}
 
 test('a card shows the price, title, hours and location, and marks a sample', async () => {
   mockServer
@@ -32,7 +28,11 @@ test('choosing a model filters by its make and model', async () => {
   await user.press(await screen.findByText('Cessna 172, all variants'));
 
   expect(await screen.findByRole('button', { name: /^172/, selected: true })).toBeVisible();
-  expect(getLastListingParams()).toMatchObject({ make: 'Cessna', model: '172', sort: 'newest' });
+  expect(getLastQueryParams('/listings')).toMatchObject({
+    make: 'Cessna',
+    model: '172',
+    sort: 'newest',
+  });
 });
 
 test('the empty state clears the filters', async () => {

@@ -8,6 +8,7 @@ import { testUser } from '@test/fixtures/accounts';
 import { buildAircraftDetail, buildRegistrationDetail } from '@test/fixtures/aircraft';
 import { buildDraftValues, buildListingDetail, LISTING_ID } from '@test/fixtures/listings';
 import { mockServer } from '@test/mockServer';
+import { pressButton } from '@test/pressButton';
 import { renderApp, setOnline } from '@test/renderApp';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
@@ -27,10 +28,6 @@ async function renderStoredDraft(overrides = {}) {
   const editor = await renderEditor();
   for (const { id } of values.photos) editor.storedImages.set(`${id}.jpg`, 'picked');
   return editor;
-}
-
-async function pressButton(user, name) {
-  await user.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 async function pickPhotos(user, uris) {

@@ -1,15 +1,12 @@
-import { focusManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { outboxStore } from '@/db/outbox';
 import { testUser } from '@test/fixtures/accounts';
 import { buildListingDetail, LISTING_ID } from '@test/fixtures/listings';
 import { buildMessage, buildThread, THREAD_ID } from '@test/fixtures/messages';
-import { mockServer } from '@test/mockServer';
+import { listRequestBodies, mockServer } from '@test/mockServer';
 import { getLatestSocket } from '@test/mockSocket';
-import { renderApp } from '@test/renderApp';
-
-jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+import { renderApp, setForeground } from '@test/renderApp';
 
 const threadUrl = `/threads/${THREAD_ID}`;
 const messagesUrl = `${threadUrl}/messages`;
@@ -25,11 +22,6 @@ function storeMessage(overrides) {
 
 function acceptMessage({ data }) {
   return [201, storeMessage({ ...JSON.parse(data), senderId: testUser.id })];
-}
-
-function listRequestBodies(method, url) {
-  const requests = mockServer.history[method].filter((request) => request.url === url);
-  return requests.map(({ data }) => JSON.parse(data));
 }
 
 beforeEach(() => {
@@ -195,10 +187,10 @@ describe('receiving', () => {
   test('the socket closes in the background, and the next one catches up', async () => {
     await renderThread();
 
-    await act(() => focusManager.setFocused(false));
+    await setForeground(false);
     expect(getLatestSocket().close).toHaveBeenCalled();
 
-    await act(() => focusManager.setFocused(true));
+    await setForeground(true);
     storeMessage({ text: 'Call me.' });
     await emitEvent({ type: 'ready' });
     expect(await screen.findByText('Call me.')).toBeOnTheScreen();
