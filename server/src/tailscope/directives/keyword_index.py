@@ -27,6 +27,15 @@ def rebuild_keyword_index(session: Session) -> None:
     )
 
 
+def normalize_words(words: str) -> str:
+    """Put a space before each run of letters or digits, so that `in` tests for a word prefix."""
+    return "".join(f" {run}" for run in RUN_PATTERN.findall(words.lower()))
+
+
+def list_stems(keywords: str) -> list[str]:
+    return [INFLECTION_PATTERN.sub("", normalize_words(word)) for word in keywords.split()]
+
+
 def build_phrase(tokens: list[str]) -> str:
     if len(tokens[-1]) < MIN_PREFIX_LENGTH:
         return f'"{" ".join(tokens)}"'
@@ -39,12 +48,10 @@ def build_term(word: str) -> str:
     return f"({' OR '.join(sorted(phrases))})"
 
 
-def find_row_ids(session: Session, keywords: str, *, is_subject_only: bool = False) -> set[int]:
+def find_row_ids(session: Session, keywords: str) -> set[int]:
     """Return the `row_id` of each directive that contains every word of `keywords`."""
     words = filter(TOKEN_PATTERN.search, dict.fromkeys(keywords.lower().split()))
     expression = " AND ".join(map(build_term, words))
     if not expression:
         return set()
-    if is_subject_only:
-        expression = f"subject: ({expression})"
     return set(json.loads(session.scalars(MATCH_QUERY, {"expression": expression}).one()))

@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 
 from tailscope.datasets.cache import DatasetCache
 from tailscope.datasets.service import get_dataset_status
-from tailscope.directives.keyword_index import find_row_ids
+from tailscope.directives.keyword_index import find_row_ids, list_stems, normalize_words
 from tailscope.directives.matching.search import find_directive_ids
 from tailscope.directives.models import Directive, DirectiveKind, DirectiveStatus
 from tailscope.directives.numbers import parse_number, replace_dashes
@@ -41,12 +41,20 @@ class SearchIndex:
     # Newest first.
     entries: list[SearchEntry]
     indexes_by_row_id: dict[int, int]
+    subject_words_by_row_id: dict[int, str]
     # Each list holds all revisions of one number.
     entries_by_base_key: dict[str, list[SearchEntry]]
 
     def list_entries(self, row_ids: set[int]) -> list[SearchEntry]:
         indexes = [self.indexes_by_row_id.get(row_id) for row_id in row_ids]
         return [self.entries[index] for index in sorted(i for i in indexes if i is not None)]
+
+    def filter_by_subject(self, row_ids: set[int], keywords: str) -> set[int]:
+        """An FTS5 query on the subject column would read every position in the long texts again."""
+        subjects = self.subject_words_by_row_id
+        for stem in list_stems(keywords):
+            row_ids = {row_id for row_id in row_ids if stem in subjects.get(row_id, "")}
+        return row_ids
 
 
 def build_search_index(session: Session) -> SearchIndex:
@@ -58,9 +66,11 @@ def build_search_index(session: Session) -> SearchIndex:
     entries_by_base_key: dict[str, list[SearchEntry]] = {}
     for entry in entries:
         entries_by_base_key.setdefault(entry.sort_key.split()[0], []).append(entry)
+    subjects = session.execute(select(Directive.row_id, Directive.subject))
     return SearchIndex(
         entries=entries,
         indexes_by_row_id={entry.row_id: index for index, entry in enumerate(entries)},
+        subject_words_by_row_id={row.row_id: normalize_words(row.subject) for row in subjects},
         entries_by_base_key=entries_by_base_key,
     )
 
@@ -77,7 +87,7 @@ def find_by_number(index: SearchIndex, text: str) -> list[SearchEntry]:
 def find_by_text(session: Session, index: SearchIndex, text: str) -> list[SearchEntry]:
     """Return the matches, with those in the number or subject first."""
     row_ids = find_row_ids(session, text)
-    best_row_ids = find_row_ids(session, text, is_subject_only=True)
+    best_row_ids = index.filter_by_subject(row_ids, text)
     if match := NUMBER_START_PATTERN.fullmatch(replace_dashes(text)):
         best_row_ids |= {
             entry.row_id for entry in index.entries if entry.number.startswith(match[1])

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from datetime import datetime
 
 from sqlalchemy import select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, defer
 
 from tailscope.datasets.cache import DatasetCache
 from tailscope.datasets.service import get_dataset_status
@@ -56,8 +56,8 @@ def find_reachable_ids(start_id: str, linked_ids: Mapping[str, Sequence[str]]) -
 
 
 def load_directives(session: Session, ids: Collection[str]) -> dict[str, Directive]:
-    directives = session.scalars(select(Directive).where(Directive.id.in_(ids)))
-    return {directive.id: directive for directive in directives}
+    query = select(Directive).where(Directive.id.in_(ids)).options(defer(Directive.models))
+    return {directive.id: directive for directive in session.scalars(query)}
 
 
 def sort_oldest_first(directives: Iterable[Directive]) -> list[Directive]:

@@ -67,9 +67,10 @@ def search_products(session: Session, kind: ProductKind, text: str) -> list[Prod
     if key and not key.isalpha() and all(model.designator.key != key for model in models):
         match = MATCH_FUNCTIONS[kind](index, make, model_name)
         related_makes = {
-            family.name
+            related_make
             for model in (*match.models, *match.series_models)
-            for family in model.get_owners(kind)
+            for related_make in list_makes(model, kind, make)
+            if related_make
         }
         if not make and len(related_makes) == 1:
             (make,) = related_makes
