@@ -25,7 +25,10 @@ test('historical search', async ({ page }) => {
   await captureScreen(page, 'directives-suggestions');
 
   await page.getByRole('button', { name: 'Mooney', exact: true }).click();
+  // The results for the make alone also have this badge, until a skeleton replaces them.
+  const modelResponse = page.waitForResponse(/model=M20J/);
   await page.getByRole('button', { name: 'M20J', exact: true }).click();
+  await modelResponse;
   await expect(page.getByText('Superseded by 2012-05-09')).toBeVisible();
   await captureScreen(page, 'directives-historical');
 });

@@ -16,6 +16,7 @@ import { Text } from '@/ui/Text';
 // In narrower windows the four segments fit only without these. The list repeats both.
 const MIN_WIDTH_FOR_COUNTS = 360;
 const MIN_WIDTH_FOR_LOCKS = 390;
+const MAX_DIRECTIVE_COUNT_FOR_LOCKS = 99;
 
 type ResearchHeaderProps = {
   directives: AircraftDirectives;
@@ -32,6 +33,9 @@ export function ResearchHeader({
 }: ResearchHeaderProps): ReactNode {
   const { tailNumber, serialNumber } = directives.aircraft;
   const { width } = useWindowDimensions();
+  const hasRoomForLocks =
+    width >= MIN_WIDTH_FOR_LOCKS &&
+    directives.airframe.directiveCount <= MAX_DIRECTIVE_COUNT_FOR_LOCKS;
   const modelName = formatAircraftName(directives.aircraft);
   return (
     <>
@@ -57,7 +61,7 @@ export function ResearchHeader({
             width >= MIN_WIDTH_FOR_COUNTS
               ? getSegmentLabel(directives, value)
               : segmentNames[value],
-          isLocked: width >= MIN_WIDTH_FOR_LOCKS && directives[value].isLocked,
+          isLocked: hasRoomForLocks && directives[value].isLocked,
         }))}
       />
       <QueryBanner query={query} />
