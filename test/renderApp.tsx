@@ -1,6 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { act, render, userEvent } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { BackHandler, Linking } from 'react-native';
 
 import { ONBOARDING_ID, onboardingStore } from '@/db/onboarding';
 
@@ -22,6 +22,7 @@ export async function renderApp({
       acceptedDisclaimerAt: new Date().toISOString(),
     });
   }
+  jest.spyOn(BackHandler, 'addEventListener');
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`tailscope://${path}`);
   const accountServices = createAccountServices({
     session: isSignedIn ? buildSession() : null,

@@ -1,8 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from 'expo-location';
+import {
+  getForegroundPermissionsAsync,
+  requestForegroundPermissionsAsync,
+  watchPositionAsync,
+} from 'expo-location';
 
 import { mockServer } from '@test/mockServer';
 import { advanceTime, listTrafficRequests, renderRadar } from '@test/radar';
+import { setForeground } from '@test/renderApp';
 
 jest.mock('expo-location');
 jest.useFakeTimers();
@@ -64,4 +69,19 @@ test('a permanent denial leads to the system settings', async () => {
   await user.press(await screen.findByRole('button', { name: 'Use my location' }));
 
   expect(services.openSettings).toHaveBeenCalledTimes(1);
+});
+
+test('a permission revoked in Settings stops the position watch and offers an airport', async () => {
+  await renderRadar();
+  await screen.findByText(/^Live/);
+  await advanceTime(1);
+  const positionSubscription = { remove: jest.fn() };
+  watchPositionAsync.mockResolvedValue(positionSubscription);
+
+  await setForeground(false);
+  getForegroundPermissionsAsync.mockResolvedValue(permission);
+  await setForeground(true);
+
+  expect(await screen.findByText('Location is off')).toBeVisible();
+  expect(positionSubscription.remove).toHaveBeenCalledTimes(1);
 });

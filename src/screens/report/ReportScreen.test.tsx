@@ -14,7 +14,7 @@ import {
 } from '@test/fixtures/reports';
 import { buildAircraftDirectives } from '@test/fixtures/research';
 import { mockServer } from '@test/mockServer';
-import { pressButton } from '@test/pressButton';
+import { pressBackButton, pressButton } from '@test/pressButton';
 import { renderApp, setOnline } from '@test/renderApp';
 
 /** Offline unless `lookup` is given. */
@@ -121,6 +121,24 @@ test('a failed write is shown and leaves the form open', async () => {
   expect(await screen.findByText(/^Couldn’t save to this device/)).toBeVisible();
   expect(screen.getByRole('radio', { name: 'Complied' })).toBeChecked();
 });
+
+test.each([
+  [true, false],
+  [false, true],
+])(
+  'after Back and an answer of %s to discarding, a changed form is open: %s',
+  async (isConfirmed, expected) => {
+    const { user, services } = await openReport(buildReport());
+    services.dialogs.confirmAction.mockResolvedValue(isConfirmed);
+    await pressButton(user, /Seat rails/);
+    await user.press(await screen.findByRole('radio', { name: 'Complied' }));
+
+    await pressBackButton();
+
+    expect(services.dialogs.confirmAction).toHaveBeenCalledTimes(1);
+    expect(screen.queryByRole('radio', { name: 'Complied' }) !== null).toBe(expected);
+  },
+);
 
 test('editing one of 500 items renders no other row', async () => {
   const { user } = await openReport(buildReport({ directives: buildNumberedDirectives(500) }));

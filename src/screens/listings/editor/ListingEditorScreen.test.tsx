@@ -1,6 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import { BackHandler } from 'react-native';
 
 import { shrinkToJpeg } from '@/core/images';
 import { getDraftId, listingDraftStore } from '@/db/listingDrafts';
@@ -8,7 +7,7 @@ import { testUser } from '@test/fixtures/accounts';
 import { buildAircraftDetail, buildRegistrationDetail } from '@test/fixtures/aircraft';
 import { buildDraftValues, buildListingDetail, LISTING_ID } from '@test/fixtures/listings';
 import { mockServer } from '@test/mockServer';
-import { pressButton } from '@test/pressButton';
+import { pressBackButton, pressButton } from '@test/pressButton';
 import { renderApp, setOnline } from '@test/renderApp';
 
 jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
@@ -35,17 +34,11 @@ async function pickPhotos(user, uris) {
   await pressButton(user, 'Add photos');
 }
 
-async function pressBackButton() {
-  const [, handleBackPress] = BackHandler.addEventListener.mock.calls[0];
-  await act(async () => handleBackPress());
-}
-
 function getAircraftFields() {
   return ['Make', 'Model', 'Year'].map((label) => screen.getByLabelText(label).props.value);
 }
 
 beforeEach(() => {
-  jest.spyOn(BackHandler, 'addEventListener');
   const registration = buildRegistrationDetail({ year: 1978 });
   mockServer.onGet('/aircraft/N12345').reply(200, buildAircraftDetail({ registration }));
   mockServer.onGet('/me/listings').reply(200, []);
