@@ -1,6 +1,11 @@
-import { SERVER_URL } from '../support/addresses';
 import { mockCamera, takePhoto, waitForCameraFrame } from '../support/camera';
-import { captureWithText, failRequests, suspendRequests, test } from '../support/test';
+import {
+  captureWithText,
+  failRequests,
+  mockResponse,
+  suspendRequests,
+  test,
+} from '../support/test';
 
 async function retakePhoto(page) {
   await page.getByRole('button', { name: 'Retake' }).click();
@@ -58,13 +63,10 @@ test('scan without a result', async ({ page }) => {
   await retakePhoto(page);
   await captureWithText(page, 'Couldn’t scan this photo', 'scan-error');
 
-  await page.route(`${SERVER_URL}/scan`, (route) =>
-    route.fulfill({
-      status: 503,
-      headers: { 'Access-Control-Allow-Origin': '*' },
-      json: { code: 'scanner_busy', message: 'Try again in a moment.' },
-    }),
-  );
+  await mockResponse(page, '/scan', {
+    status: 503,
+    json: { code: 'scanner_busy', message: 'Try again in a moment.' },
+  });
   await page.getByRole('button', { name: 'Retry this photo' }).click();
   await captureWithText(page, 'The scanner is busy', 'scan-busy');
 

@@ -8,7 +8,7 @@ import { EmptyState } from '@/ui/EmptyState';
 /** The part of a TanStack query or infinite query that these components read. */
 export type Query<Data> = { data: Data | undefined; error: unknown; refetch: () => unknown };
 
-export const OFFLINE_TITLE = "You're offline";
+const OFFLINE_TITLE = "You're offline";
 
 export function OfflineBanner({ message }: { message: string }): ReactNode {
   return <Banner tone="neutral" icon="cloud-off-outline" title={OFFLINE_TITLE} message={message} />;

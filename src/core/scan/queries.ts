@@ -24,6 +24,6 @@ export function useScanQuery(photoUri: string): UseQueryResult<ScanResult> {
 }
 
 /** A mutation, so that it fails at once while offline and reports nothing after unmounting. */
-export function useTailNumberLookup(): UseMutationResult<AircraftDetail, Error, string> {
+export function useTailNumberLookupMutation(): UseMutationResult<AircraftDetail, Error, string> {
   return useMutation({ mutationFn: (tailNumber) => getAircraft(tailNumber) });
 }

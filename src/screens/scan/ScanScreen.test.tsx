@@ -1,5 +1,4 @@
-import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
 import {
@@ -10,7 +9,7 @@ import {
 } from '@test/fixtures/aircraft';
 import { mockCamera } from '@test/mockCamera';
 import { mockServer } from '@test/mockServer';
-import { renderApp, setOnline } from '@test/renderApp';
+import { renderApp, setForeground, setOnline } from '@test/renderApp';
 
 jest.mock('expo-camera', () => jest.requireActual('@test/mockCamera'));
 jest.mock('expo-image-picker');
@@ -46,10 +45,6 @@ async function renderAndTakePhoto() {
   const app = await renderApp({ path: 'scan' });
   await app.user.press(await findButton('Take photo'));
   return app;
-}
-
-async function setForeground(isForeground) {
-  await act(() => focusManager.setFocused(isForeground));
 }
 
 function findAircraftDetail() {

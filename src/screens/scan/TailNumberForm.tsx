@@ -7,16 +7,17 @@ import { z } from 'zod';
 
 import { parseTailNumber } from '@/core/aircraft/tailNumber';
 import { getProblem } from '@/core/api/problem';
-import { useTailNumberLookup } from '@/core/scan/queries';
+import { createParsedSchema } from '@/core/fieldSchemas';
+import { useTailNumberLookupMutation } from '@/core/scan/queries';
 import { Button } from '@/ui/Button';
 import { FormField } from '@/ui/TextField';
 import { fonts } from '@/ui/typography';
 
 const formSchema = z.object({
-  tailNumber: z
-    .string()
-    .transform(parseTailNumber)
-    .pipe(z.string('Enter a US tail number, such as N12345 or N172SP.')),
+  tailNumber: createParsedSchema(
+    parseTailNumber,
+    'Enter a US tail number, such as N12345 or N172SP.',
+  ),
 });
 
 type TailNumberFormProps = { initialText?: string; autoFocus?: boolean; onSubmit?: () => void };
@@ -28,7 +29,7 @@ export function TailNumberForm({
   onSubmit,
 }: TailNumberFormProps): ReactNode {
   const navigation = useNavigation();
-  const lookup = useTailNumberLookup();
+  const lookup = useTailNumberLookupMutation();
   const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { tailNumber: initialText },
