@@ -31,7 +31,11 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
           </Text>
         ) : null}
       </Column>
-      {action && <Button variant="secondary" {...action} />}
+      {action && (
+        <Column style={styles.action}>
+          <Button variant="secondary" {...action} />
+        </Column>
+      )}
     </Column>
   );
 }
@@ -39,4 +43,5 @@ export function EmptyState({ icon, title, message, tone, action }: EmptyStatePro
 const styles = StyleSheet.create({
   container: { paddingHorizontal: spacing.lg, paddingVertical: 40 },
   text: { maxWidth: 320 },
+  action: { minWidth: 140 },
 });

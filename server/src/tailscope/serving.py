@@ -1,5 +1,6 @@
 """The implementation of `tailscope serve`."""
 
+import gc
 import logging
 import sqlite3
 import sys
@@ -61,6 +62,8 @@ def serve_app(app: FastAPI, *, host: str, port: int) -> None:
     """The port opens once the indexes are built, so any reply to /health means ready."""
     sys.setswitchinterval(GIL_SWITCH_INTERVAL_SECONDS)
     with maintain_indexes(app.state.session_factory):
+        # Otherwise each full collection traverses the indexes, and stalls every request meanwhile.
+        gc.freeze()
         logger.info("Serving on %s port %d", host, port)
         uvicorn.run(
             app,

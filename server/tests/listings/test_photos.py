@@ -1,3 +1,4 @@
+import shutil
 from concurrent.futures import ThreadPoolExecutor
 from io import BytesIO
 from uuid import uuid4
@@ -86,6 +87,13 @@ def test_unknown_photo_is_not_found(client, seller):
     listing = seller.publish_listing()
 
     assert client.get(f"/listings/{listing['id']}/photos/{uuid4()}").status_code == 404
+
+
+def test_photo_without_its_file_is_not_found(client, seller, data_directory):
+    listing = seller.publish_listing()
+    shutil.rmtree(data_directory / "photos")
+
+    assert client.get(listing["thumbnailUrl"]).status_code == 404
 
 
 def test_deleting_a_listing_deletes_its_files(client, seller, data_directory):

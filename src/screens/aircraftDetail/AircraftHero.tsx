@@ -78,7 +78,7 @@ function KeyFigures({ aircraft }: AircraftProps): ReactNode {
         ))}
       </StatRow>
       <Text variant="footnote" color="textSecondary">
-        {joinFacts('Typical published figures, not for flight planning', aircraft.typicalCondition)}
+        {joinFacts('Typical figures, not for flight planning', aircraft.typicalCondition)}
       </Text>
     </Column>
   );

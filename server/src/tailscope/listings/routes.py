@@ -192,10 +192,11 @@ def upload_listing_photo(
 def get_listing_photo(
     listing: VisibleListing, photo_id: UUID, settings: AppSettings, size: PhotoSize = "full"
 ) -> FileResponse:
-    if all(photo.id != str(photo_id) for photo in listing.photos):
+    path = get_photo_path(settings, listing, str(photo_id), size)
+    if all(photo.id != str(photo_id) for photo in listing.photos) or not path.exists():
         raise NotFoundError("This photo is no longer available.")
     return FileResponse(
-        get_photo_path(settings, listing, str(photo_id), size),
+        path,
         media_type="image/jpeg",
         headers={"Cache-Control": PHOTO_CACHE_CONTROL},
     )
